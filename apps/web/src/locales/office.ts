@@ -1,0 +1,18 @@
+import { defineText } from '@/lib/i18n';
+
+export const useOfficeText = defineText('office', {
+  console: { ja: '管理コンソール', en: 'Console' },
+  headOffice: { ja: '本部', en: 'Head office' },
+  menu: { ja: 'メニュー', en: 'Menu' },
+  signIn: { ja: 'ログイン', en: 'Sign in' },
+  signInLead: { ja: '本部・店舗スタッフ用', en: 'For head office and branch staff' },
+  signOut: { ja: 'ログアウト', en: 'Sign out' },
+  email: { ja: 'メールアドレス', en: 'Email' },
+  password: { ja: 'パスワード', en: 'Password' },
+  back: { ja: '戻る', en: 'Back' },
+  branch: { ja: '店舗', en: 'Branch' },
+  groupBranches: { ja: '店舗運営', en: 'Branches' },
+  groupLoyalty: { ja: '会員・特典', en: 'Loyalty' },
+  groupContent: { ja: 'コンテンツ', en: 'Content' },
+  groupAdmin: { ja: '管理', en: 'Administration' },
+});

@@ -1,0 +1,48 @@
+import type { RefusalCode } from '@loyalty/contract/refusals';
+import { Refused } from '@/api/client';
+import { defineText, type Wording } from '@/lib/i18n';
+
+const wording = {
+  INVALID_INPUT: { ja: '入力内容を確認してください。', en: 'Check what you entered.' },
+  UNAUTHORIZED: { ja: 'もう一度ログインしてください。', en: 'Sign in again.' },
+  FORBIDDEN: { ja: 'このアカウントでは操作できません。', en: 'This sign-in may not do that.' },
+  NOT_FOUND: { ja: '見つかりませんでした。', en: 'That could not be found.' },
+  TOO_LARGE: { ja: 'データが大きすぎます。', en: 'That is too large.' },
+  UNSUPPORTED_TYPE: { ja: 'この形式のファイルは使えません。', en: 'That kind of file cannot be used.' },
+  RATE_LIMITED: {
+    ja: '操作が続いたため、しばらく待ってからお試しください。',
+    en: 'Too many tries. Wait a little and try again.',
+  },
+  SERVER_ERROR: {
+    ja: 'エラーが発生しました。もう一度お試しください。',
+    en: 'Something went wrong, try again',
+  },
+  BAD_CREDENTIALS: {
+    ja: 'メールアドレスまたはパスワードが違います。',
+    en: 'The email address or the password is wrong.',
+  },
+  EMAIL_TAKEN: { ja: 'このメールアドレスは登録済みです。', en: 'That email address is already in use.' },
+  CODE_TAKEN: { ja: 'この店舗コードは使用されています。', en: 'Another branch has that code.' },
+  SHEET_REFUSED: {
+    ja: 'エラーがあるため、何も変更していません。',
+    en: 'The sheet has errors, so nothing was changed.',
+  },
+  SLOT_UNAVAILABLE: { ja: 'この時間はご予約いただけません。', en: 'That time cannot be booked.' },
+  ALREADY_BOOKED: {
+    ja: 'この電話番号で、同じ日のご予約がすでにあります。',
+    en: 'This number already has a booking here that day.',
+  },
+} satisfies Partial<Record<RefusalCode, Wording>>;
+
+const useRefusalText = defineText('refusals', wording);
+
+const hasWording = (code: string): code is keyof typeof wording => code in wording;
+
+/** Words for a failed call, or for a bare refusal code. */
+export function useErrorText(): (error: unknown) => string {
+  const t = useRefusalText();
+  return (error) => {
+    const code = error instanceof Refused ? error.body.code : String(error);
+    return t(hasWording(code) ? code : 'SERVER_ERROR');
+  };
+}

@@ -1,0 +1,4 @@
+import { mount } from '@/lib/mount';
+import { Console } from './Console';
+
+mount(<Console />);

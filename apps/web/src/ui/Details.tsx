@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+/** Label on the left, value on the right. A row with no value is left out. */
+export function Details({
+  rows,
+}: {
+  rows: readonly (readonly [label: string, value: ReactNode])[];
+}): ReactNode {
+  return (
+    <dl className="divide-y divide-divider text-sm">
+      {rows
+        .filter(([, value]) => value || value === 0)
+        .map(([label, value]) => (
+          <div key={label} className="flex items-baseline justify-between gap-4 py-2.5">
+            <dt className="max-w-[50%] shrink-0 text-quiet">{label}</dt>
+            <dd className="min-w-0 whitespace-pre-line text-right font-semibold">{value}</dd>
+          </div>
+        ))}
+    </dl>
+  );
+}
