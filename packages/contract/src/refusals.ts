@@ -39,6 +39,7 @@ export const REFUSALS = {
   // Reservations
   SLOT_UNAVAILABLE: [409, 'That time cannot be booked.'],
   ALREADY_BOOKED: [409, 'That phone number already has a booking at this branch that day.'],
+  RESERVATION_SETTLED: [409, 'The booking can no longer be changed.'],
 
   // Quests and receipts
   NOT_CLAIMABLE: [409, 'The quest has no reward to claim.'],

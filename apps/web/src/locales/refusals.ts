@@ -28,6 +28,7 @@ const wording = {
     en: 'The sheet has errors, so nothing was changed.',
   },
   SLOT_UNAVAILABLE: { ja: 'この時間はご予約いただけません。', en: 'That time cannot be booked.' },
+  RESERVATION_SETTLED: { ja: 'このご予約は変更できません。', en: 'This booking can no longer be changed.' },
   ALREADY_BOOKED: {
     ja: 'この電話番号で、同じ日のご予約がすでにあります。',
     en: 'This number already has a booking here that day.',
