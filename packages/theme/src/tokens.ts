@@ -22,6 +22,28 @@ export const colors = {
   pink: { fill: '#FBEAF0', ink: '#72243E' },
 } as const;
 
+/** For drawings only: the mascot, the wheel, the draw and the stamps. */
+export const art = {
+  line: '#4A2A14',
+  meat: '#F6BE72',
+  glaze: '#D9832E',
+  shine: '#FFF3DA',
+  blush: '#F2857A',
+  bamboo: '#EBD3A0',
+  leek: '#A9D173',
+  leekDeep: '#5E9B3A',
+  vermilion: '#D8402F',
+  flame: '#FF9A4D',
+  gold: '#F5C445',
+  goldDeep: '#C98F14',
+  silver: '#CBD3DF',
+  night: '#26215C',
+  lilac: '#CECBF6',
+  mint: '#9FE1CB',
+  sky: '#B5D4F4',
+  rose: '#F4C0D1',
+} as const;
+
 /** A pastel fill with dark text of the same hue. */
 export type Tone = 'green' | 'amber' | 'red' | 'blue' | 'purple' | 'teal' | 'pink';
 

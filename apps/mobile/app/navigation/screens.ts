@@ -1,0 +1,28 @@
+import type { IconName } from '@/components/ui/Icon/Icon';
+import type { StringKey } from '@/lib/i18n/i18n';
+import { DrawScreen } from '@/src/screens/draw/DrawScreen';
+import { HomeScreen } from '@/src/screens/home/HomeScreen';
+import type { StackParams, TabParams } from '@/src/screens/routes';
+import { VouchersScreen } from '@/src/screens/vouchers/VouchersScreen';
+import { lazyScreen, type AnyScreen } from './lazyScreen';
+
+interface Entry {
+  /** Its link. The server keeps `api`, `office`, `book` and `account` for itself. */
+  path: string;
+  title: StringKey;
+  screen: AnyScreen;
+}
+
+// prettier-ignore
+export const TABS: Record<keyof TabParams, Entry & { icon: IconName }> = {
+  Home: { path: '', title: 'common.tabHome', icon: 'home', screen: HomeScreen },
+  News: { path: 'news', title: 'common.tabNews', icon: 'bell', screen: lazyScreen(() => import('@/src/screens/news/NewsScreen'), 'NewsScreen') },
+  Draw: { path: 'draw', title: 'common.tabDraw', icon: 'gift', screen: DrawScreen },
+  Vouchers: { path: 'vouchers', title: 'common.tabVouchers', icon: 'tag', screen: VouchersScreen },
+  Stores: { path: 'stores', title: 'common.tabStores', icon: 'map-pin', screen: lazyScreen(() => import('@/src/screens/stores/StoresScreen'), 'StoresScreen') },
+  MyPage: { path: 'my-page', title: 'common.tabMyPage', icon: 'user', screen: lazyScreen(() => import('@/src/screens/myPage/MyPageScreen'), 'MyPageScreen') },
+};
+
+// prettier-ignore
+export const STACK: Partial<Record<keyof StackParams, Entry>> = {
+};

@@ -1,0 +1,42 @@
+import { colors } from '@loyalty/theme/tokens';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
+import { Text } from '@/components/ui/Text/Text';
+import { Touchable } from '@/components/ui/Touchable/Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Stands at the right: a value, a badge, a switch. */
+  trailing?: ReactNode;
+  /** Makes the row a button, with a chevron. */
+  onPress?: () => void;
+  danger?: boolean;
+}
+
+const ROW = 'min-h-16 flex-row items-center gap-3 px-4 py-2.5';
+
+export function ListRow({ title, detail, icon, trailing, onPress, danger }: Props): ReactNode {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={danger ? colors.danger : undefined} />}
+      <View className="flex-1 gap-0.5">
+        <Text variant="name" className={danger ? 'text-danger' : undefined}>
+          {title}
+        </Text>
+        {detail && <Text variant="meta">{detail}</Text>}
+      </View>
+      {trailing && <View className="max-w-[55%]">{trailing}</View>}
+      {onPress && <Icon name="chevron-right" size={18} color={colors.quiet} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} className={ROW}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={ROW}>{content}</View>
+  );
+}

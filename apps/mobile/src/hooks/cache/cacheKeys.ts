@@ -1,0 +1,12 @@
+export const OWNED = 'owned';
+
+/** Whatever belongs to an owner starts with `OWNED` and the owner, which is how sign-out finds it. */
+export const cacheKeys = {
+  news: () => ['news'],
+  draw: () => ['draw'],
+  owner: (owner: string) => [OWNED, owner],
+  me: (owner: string) => [OWNED, owner, 'me'],
+  ledger: (owner: string) => [OWNED, owner, 'ledger'],
+  vouchers: (owner: string) => [OWNED, owner, 'vouchers'],
+  voucher: (owner: string, id: string) => [OWNED, owner, 'voucher', id],
+};

@@ -1,0 +1,19 @@
+import { dropOwnersKeys } from '@/src/state/actionKeys';
+import { endMemberSession, GUEST, saveGuestToken, saveMember } from '@/src/state/session';
+import { cacheKeys } from './cache/cacheKeys';
+import { queryClient } from './cache/queryClient';
+
+/** `guestMerged` is true after registration, which moved the guest's holdings and ended its token. */
+export async function enterMember(
+  { token, member }: { token: string; member: { id: string } },
+  { guestMerged }: { guestMerged: boolean },
+): Promise<void> {
+  await saveMember(member.id, token);
+  const guestsCache = { queryKey: cacheKeys.owner(GUEST) };
+  if (!guestMerged) return queryClient.invalidateQueries({ ...guestsCache, refetchType: 'none' });
+  queryClient.removeQueries(guestsCache);
+  await Promise.all([saveGuestToken(null), dropOwnersKeys(GUEST)]);
+}
+
+/** Needs no network. The member's cache goes, and the guest's shows again. */
+export const leaveMember = (): Promise<void> => endMemberSession('signedOut');

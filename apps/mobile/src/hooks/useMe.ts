@@ -1,0 +1,14 @@
+import type { Me } from '@loyalty/contract/owner';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { fetchMe } from '@/src/services/me';
+import { currentOwner, useOwner } from '@/src/state/session';
+import { cacheKeys } from './cache/cacheKeys';
+import { queryClient } from './cache/queryClient';
+
+export const useMe = (): UseQueryResult<Me> =>
+  useQuery({ queryKey: cacheKeys.me(useOwner()), queryFn: fetchMe });
+
+/** Shows at once what a reply has told, ahead of the refetch. */
+export function updateMe(change: (me: Me) => Partial<Me>): void {
+  queryClient.setQueryData<Me>(cacheKeys.me(currentOwner()), (me) => me && { ...me, ...change(me) });
+}

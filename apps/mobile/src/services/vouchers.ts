@@ -1,0 +1,8 @@
+import type { Page } from '@loyalty/contract/fields';
+import { getVoucher, listVouchers, type Voucher } from '@loyalty/contract/vouchers';
+import { request } from '@/api/request';
+
+export const fetchVouchers = (cursor?: string): Promise<Page<Voucher>> =>
+  request(listVouchers, { query: { cursor } });
+
+export const fetchVoucher = (id: string): Promise<Voucher> => request(getVoucher, { params: { id } });

@@ -1,0 +1,12 @@
+import { applyLanguage } from '@/lib/i18n/i18n';
+import type { Language } from '@/lib/i18n/languages';
+import { createSavedState } from './savedState';
+
+/** A null language follows the device. */
+export const usePreferences = createSavedState<{ language: Language | null }>('preferences', {
+  language: null,
+});
+
+export async function chooseLanguage(language: Language | null): Promise<void> {
+  await Promise.all([usePreferences.setState({ language }), applyLanguage(language)]);
+}

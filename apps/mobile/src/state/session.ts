@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { secrets, storage } from '@/lib/storage';
+import { dropOwnersKeys } from './actionKeys';
+
+export const GUEST = 'guest';
+
+interface Session {
+  /** The guest's secret. It stays through sign-in, so the guest's holdings are there after sign-out. */
+  deviceId: string;
+  guestToken: string | null;
+  member: { id: string; token: string } | null;
+  /** The member's token ran out or was refused, and they have not been asked to sign in again yet. */
+  hasExpired: boolean;
+}
+
+export const useSession = create<Session>(() => ({
+  deviceId: '',
+  guestToken: null,
+  member: null,
+  hasExpired: false,
+}));
+
+const ownerOf = (session: Session): string => session.member?.id ?? GUEST;
+
+/** Whose holdings the app shows: the member's id, or `GUEST`. */
+export const currentOwner = (): string => ownerOf(useSession.getState());
+export const useOwner = (): string => useSession(ownerOf);
+export const useIsMember = (): boolean => useOwner() !== GUEST;
+
+/** Rejects if storage cannot be read, since a new device id would then overwrite the guest's own. */
+export async function restoreSession(): Promise<void> {
+  const [savedDeviceId, guestToken, memberId] = await Promise.all([
+    storage.getItem('deviceId'),
+    storage.getItem('guestToken'),
+    storage.getItem('memberId'),
+  ]);
+  const deviceId = savedDeviceId ?? randomUUID();
+  if (!savedDeviceId) await storage.setItem('deviceId', deviceId);
+
+  // iOS keeps the keychain through a reinstall, so a token counts only beside its member's id.
+  // Android restores storage from a backup without the keystore, which then cannot be read.
+  const token = memberId ? await secrets.getItem('memberToken').catch(() => null) : null;
+  const member = memberId && token ? { id: memberId, token } : null;
+  useSession.setState({ deviceId, guestToken, member, hasExpired: Boolean(memberId && !member) });
+  if (!member) await eraseMember();
+}
+
+export async function saveGuestToken(guestToken: string | null): Promise<void> {
+  useSession.setState({ guestToken });
+  await (guestToken ? storage.setItem('guestToken', guestToken) : storage.removeItem('guestToken'));
+}
+
+/** Starts a member's session, or gives it a newer token. */
+export async function saveMember(id: string, token: string): Promise<void> {
+  useSession.setState({ member: { id, token }, hasExpired: false });
+  await Promise.all([secrets.setItem('memberToken', token), storage.setItem('memberId', id)]);
+}
+
+async function eraseMember(): Promise<void> {
+  await Promise.all([storage.removeItem('memberId'), secrets.removeItem('memberToken')]);
+}
+
+/** An expired session keeps its unanswered actions' keys, for when the same member signs in again. */
+export async function endMemberSession(cause: 'signedOut' | 'expired'): Promise<void> {
+  const { member } = useSession.getState();
+  if (!member) return;
+  useSession.setState({ member: null, hasExpired: cause === 'expired' });
+  await Promise.all([eraseMember(), cause === 'signedOut' && dropOwnersKeys(member.id)]);
+}
+
+export const acknowledgeExpiry = (): void => useSession.setState({ hasExpired: false });
