@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui/Icon/Icon';
 import type { StringKey } from '@/lib/i18n/i18n';
 import { DrawScreen } from '@/src/screens/draw/DrawScreen';
 import { HomeScreen } from '@/src/screens/home/HomeScreen';
+import { RouletteScreen } from '@/src/screens/roulette/RouletteScreen';
 import type { StackParams, TabParams } from '@/src/screens/routes';
 import { VouchersScreen } from '@/src/screens/vouchers/VouchersScreen';
 import { lazyScreen, type AnyScreen } from './lazyScreen';
@@ -25,4 +26,8 @@ export const TABS: Record<keyof TabParams, Entry & { icon: IconName }> = {
 
 // prettier-ignore
 export const STACK: Partial<Record<keyof StackParams, Entry>> = {
+  Roulette: { path: 'roulette', title: 'roulette.title', screen: RouletteScreen },
+  DrawRules: { path: 'draw/rules', title: 'draw.rules', screen: lazyScreen(() => import('@/src/screens/draw/DrawRulesScreen'), 'DrawRulesScreen') },
+  PointHistory: { path: 'points', title: 'points.history', screen: lazyScreen(() => import('@/src/screens/points/PointHistoryScreen'), 'PointHistoryScreen') },
+  VoucherDetail: { path: 'vouchers/:id', title: 'vouchers.title', screen: lazyScreen(() => import('@/src/screens/vouchers/VoucherDetailScreen'), 'VoucherDetailScreen') },
 };

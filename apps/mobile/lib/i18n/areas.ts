@@ -1,7 +1,15 @@
 import { common } from './locales/common';
+import { draw } from './locales/draw';
 import { home } from './locales/home';
+import { points } from './locales/points';
+import { roulette } from './locales/roulette';
+import { vouchers } from './locales/vouchers';
 
 export const areas = {
   common,
+  draw,
   home,
+  points,
+  roulette,
+  vouchers,
 };

@@ -22,8 +22,6 @@ interface KeyedAction<Input, Result> {
   send: (input: Input, key: string) => Promise<Result>;
   /** The refusals that settle the action, which the screen explains itself. */
   refusals: readonly RefusalCode[];
-  /** After an answer, the screen calls `refetchHoldings` itself, once its show is over. */
-  refetchLater?: true;
 }
 
 /** Refetches what the current owner has on screen, and marks the rest of theirs stale. */
@@ -70,7 +68,7 @@ export function useKeyedAction<Input, Result>(
       isRunning.current = false;
       setIsPending(false);
     });
-    if (outcome.status === 'unknown' || !action.refetchLater) void refetchHoldings();
+    void refetchHoldings();
     return outcome;
   }
 

@@ -8,7 +8,7 @@ export const useActionKeys = createSavedState<{ byOwner: Record<string, KeysBySl
   byOwner: {},
 });
 
-const keysOf = (owner: string): KeysBySlot => useActionKeys.getState().byOwner[owner] ?? {};
+export const keysOf = (owner: string): KeysBySlot => useActionKeys.getState().byOwner[owner] ?? {};
 
 async function saveKeys(owner: string, keys: KeysBySlot): Promise<void> {
   await useActionKeys.setState(({ byOwner }) => ({ byOwner: { ...byOwner, [owner]: keys } }));

@@ -1,13 +1,98 @@
-import type { ReactNode } from 'react';
+import { vouchersIn } from '@loyalty/rules/wallet';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
+import { Badge } from '@/components/atoms/Badge/Badge';
+import { Card } from '@/components/atoms/Card/Card';
+import { Notice } from '@/components/atoms/Notice/Notice';
+import { ListFrame } from '@/components/molecules/ListFrame/ListFrame';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { WeekStamps } from '@/components/organisms/WeekStamps/WeekStamps';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useMe } from '@/src/hooks/useMe';
+import { useNow } from '@/src/hooks/useNow';
+import { useRefresh } from '@/src/hooks/useRefresh';
+import { useSpinWeek } from '@/src/hooks/useRoulette';
+import { useVouchers } from '@/src/hooks/useVouchers';
+import { useIsMember } from '@/src/state/session';
+import { SpinButton } from '../roulette/SpinButton';
+import { ExpiryNotice } from './ExpiryNotice';
+import { LatestNews } from './LatestNews';
+import { PointsCard } from './PointsCard';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const refresh = useRefresh();
+  const isOnline = useIsOnline();
+  const isMember = useIsMember();
+  const now = useNow();
+  const week = useSpinWeek();
+  const { data: me, isError } = useMe();
+  const vouchers = useVouchers().query.data;
+  const usable = vouchersIn('usable', vouchers ?? [], now);
+  const hasSpun = week.todaysSpin !== undefined;
+  // A guest who has never been online has nothing yet.
+  const balance = me?.pointBalance ?? (isOnline || isMember ? undefined : 0);
+
+  const chainName = me?.chain.name;
+  useLayoutEffect(() => navigation.setOptions({ headerTitle: chainName }), [navigation, chainName]);
+
   return (
-    <ScreenFrame>
-      <EmptyState message={t('common.tabHome')} />
+    <ScreenFrame {...refresh}>
+      {!isOnline && hasSpun && <OfflineBanner />}
+      {isOnline && isError && (
+        <Notice tone="amber" icon="alert-circle" message={t('home.notUpdated')} onPress={refresh.onRefresh} />
+      )}
+      <PointsCard balance={balance} member={me?.member} hasSpun={hasSpun} />
+      <Card
+        icon="sun"
+        title={t('roulette.title')}
+        aside={
+          week.streak > 0 && (
+            <Badge tone="amber" icon="zap" label={t('roulette.streak', { count: week.streak })} />
+          )
+        }
+      >
+        <WeekStamps week={week} />
+        <SpinButton
+          label={t('roulette.open')}
+          isUsed={hasSpun}
+          onPress={() => navigation.navigate('Roulette')}
+        />
+      </Card>
+      <ExpiryNotice usable={usable} now={now} />
+      <ListFrame>
+        <ListRow
+          icon="flag"
+          title={t('home.quests')}
+          trailing={
+            me && (
+              <Badge
+                tone={me.activeQuestCount ? 'teal' : undefined}
+                label={t('home.questsActive', { count: me.activeQuestCount })}
+              />
+            )
+          }
+          onPress={() => navigation.navigate('Quests')}
+        />
+        <ListRow
+          icon="tag"
+          title={t('home.usableVouchers')}
+          trailing={
+            vouchers && (
+              <Badge
+                tone={usable.length ? 'green' : undefined}
+                label={t('home.voucherCount', { count: usable.length })}
+              />
+            )
+          }
+          onPress={() => navigation.navigate('Tabs', { screen: 'Vouchers' })}
+        />
+      </ListFrame>
+      <LatestNews />
     </ScreenFrame>
   );
 }

@@ -1,0 +1,109 @@
+import type { Voucher } from '@loyalty/contract/vouchers';
+import { voucherStateAt } from '@loyalty/rules/voucher';
+import { daysLeft, expiresSoon, lastValidInstant } from '@loyalty/rules/wallet';
+import { art, colors } from '@loyalty/theme/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { G, Line } from 'react-native-svg';
+import { Badge } from '@/components/atoms/Badge/Badge';
+import { Figure } from '@/components/atoms/Mascot/Figure';
+import { Waves } from '@/components/atoms/Waves/Waves';
+import { Text } from '@/components/ui/Text/Text';
+import { useFormat } from '@/lib/format';
+
+const STUB_WIDTH = 72;
+
+interface Props {
+  voucher: Voucher;
+  now: number;
+  /** The colour behind the ticket, which shows through its notches. */
+  ground?: string;
+}
+
+function Stub({ isSpent }: { isSpent: boolean }): ReactNode {
+  return (
+    <View aria-hidden className="items-center justify-center" style={{ width: STUB_WIDTH }}>
+      {isSpent ? <Waves ground={colors.border} line={colors.surface} /> : <Waves />}
+      <View>
+        <Svg width={60} height={80} viewBox="-57 44 120 152">
+          <G opacity={isSpent ? 0.45 : 1}>
+            <Figure stage={isSpent ? 1 : 2} mood={isSpent ? 'sleep' : 'smile'} />
+          </G>
+        </Svg>
+      </View>
+      <View className="absolute inset-y-0 right-0">
+        <Svg width={3} height="100%">
+          <Line
+            x1={3}
+            x2={3}
+            y2="100%"
+            stroke={colors.surface}
+            strokeWidth={5}
+            strokeDasharray="0.1 9"
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+function Seal({ label, color }: { label: string; color: string }): ReactNode {
+  return (
+    <View className="-rotate-6 rounded-skeleton border-2 p-px" style={{ borderColor: color }}>
+      <View className="rounded-[3px] border px-1.5 py-0.5" style={{ borderColor: color }}>
+        <Text className="text-xs font-extrabold uppercase tracking-wider" style={{ color }}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const state = voucherStateAt(voucher, now);
+  const isSpent = state !== 'usable';
+  const days = daysLeft(voucher, now);
+  const notch = { left: STUB_WIDTH - 8, backgroundColor: ground };
+  return (
+    <View className="overflow-hidden">
+      <View className="min-h-[116px] flex-row overflow-hidden rounded-card bg-surface">
+        <Stub isSpent={isSpent} />
+        <View className="flex-1 justify-center gap-0.5 rounded-r-card border-y border-r border-border py-3 pl-4 pr-3">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="meta" className="font-semibold">
+              {t(`vouchers.${voucher.source}`)}
+            </Text>
+            {isSpent ? (
+              <Seal label={t(`vouchers.${state}`)} color={state === 'used' ? art.vermilion : colors.quiet} />
+            ) : (
+              <Badge
+                tone={expiresSoon(voucher, now) ? 'red' : 'green'}
+                label={days ? t('vouchers.daysLeft', { count: days }) : t('vouchers.lastDay')}
+              />
+            )}
+          </View>
+          <Text
+            variant="display"
+            maxFontSizeMultiplier={1.4}
+            className={isSpent ? 'text-quiet' : 'text-accent'}
+          >
+            {format.yen(voucher.faceValueYen)}
+          </Text>
+          <Text variant="label">{voucher.title}</Text>
+          <Text variant="meta">
+            {voucher.usedAt
+              ? t('vouchers.usedOn', { when: format.dateTime(voucher.usedAt) })
+              : t('vouchers.until', { when: format.dateTime(lastValidInstant(voucher)) })}
+          </Text>
+          {voucher.usedStoreName && <Text variant="meta">{voucher.usedStoreName}</Text>}
+        </View>
+      </View>
+      <View className="absolute -top-[8px] size-[16px] rounded-pill" style={notch} />
+      <View className="absolute -bottom-[8px] size-[16px] rounded-pill" style={notch} />
+    </View>
+  );
+}

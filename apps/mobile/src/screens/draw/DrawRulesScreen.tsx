@@ -1,0 +1,59 @@
+import { DRAW_COST } from '@loyalty/rules/draw';
+import { SEGMENT_POINTS } from '@loyalty/rules/roulette';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/atoms/Card/Card';
+import { LabelledValue } from '@/components/atoms/LabelledValue/LabelledValue';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows/SkeletonRows';
+import { VoucherConditions } from '@/components/molecules/VoucherConditions/VoucherConditions';
+import { Loaded } from '@/components/organisms/Loaded/Loaded';
+import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
+import { Text } from '@/components/ui/Text/Text';
+import { useDrawTable } from '@/src/hooks/useDraw';
+import { useMe } from '@/src/hooks/useMe';
+import { percent, PrizeList } from './PrizeList';
+
+const ROULETTE_ODDS = [...new Set(SEGMENT_POINTS)].map((points) => ({
+  points,
+  share: SEGMENT_POINTS.filter((other) => other === points).length / SEGMENT_POINTS.length,
+}));
+
+const Paragraph = ({ children }: { children: string }): ReactNode => (
+  <Text variant="row" className="leading-6 text-label">
+    {children}
+  </Text>
+);
+
+export function DrawRulesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const me = useMe();
+  const table = useDrawTable();
+  return (
+    <ScreenFrame>
+      <Loaded query={me} skeleton={<SkeletonRows count={2} />}>
+        {({ chain }) => (
+          <Card icon="award" title={t('draw.sponsor')}>
+            <Paragraph>{t('draw.sponsorText', { chain: chain.name })}</Paragraph>
+            {chain.contact !== '' && <LabelledValue label={t('draw.contact')} value={chain.contact} />}
+          </Card>
+        )}
+      </Loaded>
+      <Card icon="gift" title={t('draw.entering')}>
+        <Paragraph>{t('draw.enteringText', { cost: table.data?.cost ?? DRAW_COST })}</Paragraph>
+        <Paragraph>{t('draw.oddsText')}</Paragraph>
+      </Card>
+      <Loaded query={table}>{({ tiers }) => <PrizeList tiers={tiers} />}</Loaded>
+      <Card icon="sun" title={t('draw.rouletteOdds')}>
+        <Paragraph>{t('draw.rouletteText')}</Paragraph>
+        {ROULETTE_ODDS.map(({ points, share }) => (
+          <LabelledValue
+            key={points}
+            label={t('common.points', { count: points })}
+            value={percent(share * 100)}
+          />
+        ))}
+      </Card>
+      <VoucherConditions />
+    </ScreenFrame>
+  );
+}

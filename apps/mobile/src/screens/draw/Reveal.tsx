@@ -1,0 +1,108 @@
+import type { DrawOutcome } from '@loyalty/contract/draw';
+import { colors } from '@loyalty/theme/tokens';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Confetti } from '@/components/atoms/Confetti/Confetti';
+import { Pop } from '@/components/atoms/Pop/Pop';
+import { Waves } from '@/components/atoms/Waves/Waves';
+import { Ticket } from '@/components/organisms/Ticket/Ticket';
+import { Button } from '@/components/ui/Button/Button';
+import { Text } from '@/components/ui/Text/Text';
+import { announce } from '@/lib/announce';
+import { useFormat } from '@/lib/format';
+import { haptics } from '@/lib/haptics';
+import { useNow } from '@/src/hooks/useNow';
+import { Ball } from './Ball';
+import { Drum, drumShowMs } from './Drum';
+import { Rays } from './Rays';
+import { lookOf } from './tiers';
+
+interface Props {
+  outcome: DrawOutcome;
+  withShow: boolean;
+  /** What to do next. */
+  children: ReactNode;
+}
+
+function Prize({ outcome: { tier, voucher }, withShow, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const look = lookOf(tier);
+  const ink = { color: look.ink };
+
+  const result = t('draw.result', { tier: t(look.name), value: format.yen(voucher.faceValueYen) });
+  useEffect(() => {
+    haptics.success();
+    announce(result);
+  }, [result]);
+
+  return (
+    <View className="flex-1" style={{ backgroundColor: look.ground, paddingTop: top }}>
+      <ScrollView contentContainerClassName="w-full max-w-[440px] grow justify-center gap-3 self-center p-4">
+        <View className="items-center py-2">
+          {look.rays && <Rays color={look.rays} moving={withShow} />}
+          <Pop>
+            <Ball tier={tier} size={Math.min(148, height / 7)} />
+          </Pop>
+        </View>
+        <View className="items-center pb-2">
+          <Text variant="subheading" style={ink}>
+            {t(look.cheer)}
+          </Text>
+          <Text role="heading" className="text-center text-4xl font-extrabold" style={ink}>
+            {t(look.name)}
+          </Text>
+        </View>
+        <Pop delayMs={150}>
+          <Ticket voucher={voucher} now={now} ground={look.ground} />
+        </Pop>
+      </ScrollView>
+      {withShow && <Confetti pieces={look.confetti} />}
+      <View
+        className="items-center rounded-t-sheet bg-surface px-4 pt-4"
+        style={{ paddingBottom: bottom + 12 }}
+      >
+        <View className="w-full max-w-[408px] gap-2">{children}</View>
+      </View>
+    </View>
+  );
+}
+
+/** The drum turns and drops its ball, and then the prize shows. */
+export function Reveal(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const { tier } = props.outcome;
+  const [isDrawing, setIsDrawing] = useState(props.withShow);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawing(false), drumShowMs(tier));
+    return () => clearTimeout(timer);
+  }, [tier]);
+
+  if (!isDrawing) return <Prize {...props} />;
+  return (
+    <View
+      className="flex-1 items-center"
+      style={{ paddingBottom: bottom + 24, backgroundColor: colors.accent.DEFAULT }}
+    >
+      <Waves />
+      <View className="flex-1 items-center justify-center gap-6">
+        <Drum size={260} tier={tier} />
+        <Text variant="heading" className="text-surface">
+          {t('draw.drawing')}
+        </Text>
+      </View>
+      <Button
+        variant="outline"
+        icon="fast-forward"
+        label={t('draw.skip')}
+        onPress={() => setIsDrawing(false)}
+      />
+    </View>
+  );
+}

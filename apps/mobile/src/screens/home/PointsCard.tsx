@@ -1,0 +1,83 @@
+import type { Member } from '@loyalty/contract/owner';
+import { art, colors } from '@loyalty/theme/tokens';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Badge } from '@/components/atoms/Badge/Badge';
+import { Mascot, stageName } from '@/components/atoms/Mascot/Mascot';
+import { PointFigure } from '@/components/atoms/PointFigure/PointFigure';
+import { Waves } from '@/components/atoms/Waves/Waves';
+import { DrawProgress } from '@/components/molecules/DrawProgress/DrawProgress';
+import { Icon } from '@/components/ui/Icon/Icon';
+import { Text } from '@/components/ui/Text/Text';
+import { Touchable } from '@/components/ui/Touchable/Touchable';
+
+interface Props {
+  balance: number | undefined;
+  member: Member | null | undefined;
+  hasSpun: boolean;
+}
+
+export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const moon = useWindowDimensions().width < 360 ? 104 : 128;
+  const stage = member?.rankStage ?? 1;
+  const name = t(stageName(stage));
+  // The early stages stand low in their square, so they are drawn larger to fill the moon.
+  const mascotSize = moon * (1.36 - stage * 0.06);
+
+  return (
+    <View className="overflow-hidden rounded-dialog">
+      <View className="flex-row items-center gap-2 px-4 py-3">
+        <Waves />
+        <View className="flex-1 gap-2">
+          <Text numberOfLines={2} className="font-bold text-surface">
+            {member ? t('home.greeting', { name: member.nickname }) : t('home.welcome')}
+          </Text>
+          <Touchable
+            aria-label={t('home.openHistory', { balance: balance ?? '–' })}
+            onPress={() => navigation.navigate('PointHistory')}
+          >
+            <View className="flex-row items-center gap-0.5">
+              <Text variant="meta" className="shrink font-semibold text-accent-tint">
+                {t('points.balance')}
+              </Text>
+              <Icon name="chevron-right" size={14} color={colors.accent.tint} />
+            </View>
+            <PointFigure
+              points={balance}
+              size={(balance ?? 0) < 1000 ? 'text-[48px] leading-[56px]' : 'text-[30px] leading-[56px]'}
+              color="text-surface"
+            />
+          </Touchable>
+        </View>
+        <Touchable
+          aria-label={t('home.openRank', { name })}
+          onPress={() => navigation.navigate('Rank')}
+          className="max-w-[50%] items-center"
+        >
+          <View
+            className="items-center justify-end rounded-full"
+            style={{ width: moon, height: moon, backgroundColor: art.shine }}
+          >
+            <View className="absolute bottom-[6px]">
+              <Mascot stage={stage} size={mascotSize} mood={hasSpun ? 'joy' : 'smile'} />
+            </View>
+          </View>
+          <Badge tone="purple" label={name} className="-mt-2 self-center" />
+        </Touchable>
+      </View>
+      <View className="rounded-b-dialog border-x border-b border-border bg-surface">
+        <Touchable
+          onPress={() => navigation.navigate('Tabs', { screen: 'Draw' })}
+          className="flex-row items-center gap-3 px-4 py-3"
+        >
+          <DrawProgress balance={balance ?? 0} />
+          <Icon name="chevron-right" size={18} color={colors.quiet} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}

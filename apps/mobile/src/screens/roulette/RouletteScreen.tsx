@@ -1,0 +1,68 @@
+import { pointsUntilDraw } from '@loyalty/rules/draw';
+import { art } from '@loyalty/theme/tokens';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/atoms/Card/Card';
+import { Confetti } from '@/components/atoms/Confetti/Confetti';
+import { Pop } from '@/components/atoms/Pop/Pop';
+import { Waves } from '@/components/atoms/Waves/Waves';
+import { WeekStamps } from '@/components/organisms/WeekStamps/WeekStamps';
+import { Wheel } from '@/components/organisms/Wheel/Wheel';
+import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
+import { Button } from '@/components/ui/Button/Button';
+import { Text } from '@/components/ui/Text/Text';
+import { BalanceCard } from './BalanceCard';
+import { SpinButton } from './SpinButton';
+import { useWheelShow } from './useWheelShow';
+
+export function RouletteScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const { week, balance, rotation, isTurning, celebrates, start } = useWheelShow();
+  const won = week.todaysSpin;
+  const gained = celebrates && won ? won.points : 0;
+  const size = Math.max(200, Math.min(width - 64, height - 370, 340));
+
+  return (
+    <ScreenFrame
+      footer={
+        <SpinButton label={t('roulette.spin')} isUsed={Boolean(won)} busy={isTurning} onPress={start} />
+      }
+    >
+      <View className="items-center gap-2 overflow-hidden rounded-dialog px-2 pb-4 pt-3">
+        <Waves />
+        <View className="min-h-9 justify-center">
+          {won ? (
+            <Pop>
+              <Text role="heading" variant="title" className="text-center" style={{ color: art.gold }}>
+                {t('roulette.won', { count: won.points })}
+              </Text>
+            </Pop>
+          ) : (
+            <Text className="text-center font-bold text-surface">
+              {t(isTurning ? 'roulette.spinning' : 'roulette.lead')}
+            </Text>
+          )}
+        </View>
+        <Wheel size={size} rotation={rotation} winner={won?.segment} />
+        {gained > 0 && <Confetti pieces={8 + gained * 2} />}
+      </View>
+      <BalanceCard key={gained} balance={balance} gained={gained} />
+      {won && pointsUntilDraw(balance ?? 0) === 0 && (
+        <Button
+          variant="outline"
+          icon="gift"
+          label={t('roulette.toDraw')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Draw' }, { pop: true })}
+        />
+      )}
+      <Card>
+        <WeekStamps week={week} />
+      </Card>
+      <Button variant="link" label={t('draw.rules')} onPress={() => navigation.navigate('DrawRules')} />
+    </ScreenFrame>
+  );
+}

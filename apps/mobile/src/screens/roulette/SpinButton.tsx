@@ -1,0 +1,46 @@
+import { nextJstMidnight } from '@loyalty/rules/jst';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { Button } from '@/components/ui/Button/Button';
+import { Text } from '@/components/ui/Text/Text';
+import { countdown } from '@/lib/format';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useNow } from '@/src/hooks/useNow';
+
+function NextSpin(): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow(1000);
+  return (
+    <Text variant="meta" className="text-center" style={{ fontVariant: ['tabular-nums'] }}>
+      {t('roulette.nextIn', { time: countdown(nextJstMidnight(now) - now) })}
+    </Text>
+  );
+}
+
+interface Props {
+  label: string;
+  isUsed: boolean;
+  busy?: boolean;
+  onPress: () => void;
+}
+
+/** The day's one button, on Home and under the wheel. */
+export function SpinButton({ label, isUsed, busy, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && !isUsed && <OfflineBanner message={t('roulette.connect')} />}
+      <Button
+        large
+        icon={isUsed ? 'moon' : 'rotate-cw'}
+        label={isUsed ? t('roulette.comeBack') : label}
+        disabled={isUsed || !isOnline}
+        busy={busy}
+        onPress={onPress}
+      />
+      {isUsed && <NextSpin />}
+    </>
+  );
+}
