@@ -24,6 +24,7 @@ it.each([
   ['〒604-0000 京都府京都市中京区見本町7', '京都府'],
   ['日本、〒１６０－００００ 東京都新宿区', '東京都'],
   ['1-2-3 Mihon, Kita-ku, Osaka 530-0000, Japan', '大阪府'],
+  ['横浜市西区見本1', '神奈川県'],
   ['新宿区見本1-2-3', undefined],
 ])('finds the prefecture of %s', (address, name) => {
   expect(prefectureOfAddress(address)?.name).toBe(name);

@@ -86,6 +86,13 @@ export function prefectureNamed(typed: string): Prefecture | undefined {
   );
 }
 
+// By custom, an address in a designated city leaves its prefecture out. The numbers are JIS codes.
+// prettier-ignore
+const DESIGNATED_CITIES = Object.entries({
+  札幌市: 1, 仙台市: 4, さいたま市: 11, 千葉市: 12, 横浜市: 14, 川崎市: 14, 相模原市: 14, 新潟市: 15, 静岡市: 22, 浜松市: 22,
+  名古屋市: 23, 京都市: 26, 大阪市: 27, 堺市: 27, 神戸市: 28, 岡山市: 33, 広島市: 34, 北九州市: 40, 福岡市: 40, 熊本市: 43,
+});
+
 /** A Japanese address starts with its prefecture, after any postal code; an English one ends with it. */
 export function prefectureOfAddress(address: string): Prefecture | undefined {
   const plain = address.normalize('NFKC').replace(/〒?\s*\d{3}[-‐−ー]?\d{4}|日本国?[、,]?(?=\s|〒)/g, '');
@@ -95,8 +102,9 @@ export function prefectureOfAddress(address: string): Prefecture | undefined {
       .replace(/[\s,]*(?:japan)?\s*$/i, '')
       .split(',')
       .at(-1) ?? '';
+  const cityCode = DESIGNATED_CITIES.find(([city]) => start.startsWith(city))?.[1];
   return (
-    PREFECTURES.find(({ name }) => start.startsWith(name)) ??
+    PREFECTURES.find(({ name, code }) => code === cityCode || start.startsWith(name)) ??
     (/[a-z]/i.test(lastPart) ? prefectureNamed(lastPart) : undefined)
   );
 }

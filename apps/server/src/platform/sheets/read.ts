@@ -71,7 +71,7 @@ function chooseTable<Name extends string>(sheets: CellRow[][], columns: Columns<
     .sort((a, b) => countNamed(b) - countNamed(a));
 
   if (!table || countNamed(table) === 0) {
-    const expected = names.slice(0, 4);
+    const expected = names.slice(0, 2);
     const en = `No heading row was found. The file must be CSV or xlsx, with headings such as ${expected.join(', ')}.`;
     const ja = `見出しの行が見つかりません。「${expected.map((name) => columns[name].headings[0]).join('」「')}」などの見出しがあるCSVまたはxlsxファイルを選んでください。`;
     throw sheetRefusal([rowError(null, { en, ja })]);

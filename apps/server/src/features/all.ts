@@ -1,0 +1,24 @@
+import type { Feature } from '../platform/feature';
+import type { Job } from '../platform/jobs';
+import { accounts } from './accounts/routes';
+import { chain } from './chain/routes';
+import { draw } from './draw/routes';
+import { ledger } from './ledger/routes';
+import { office } from './office/routes';
+import { roulette } from './roulette/routes';
+import { stores } from './stores/routes';
+import { vouchers } from './vouchers/routes';
+
+// prettier-ignore
+export const FEATURES: readonly Feature[] = [
+  accounts,
+  chain,
+  draw,
+  ledger,
+  office,
+  roulette,
+  stores,
+  vouchers,
+];
+
+export const JOBS: readonly Job[] = FEATURES.flatMap((feature) => feature.jobs ?? []);

@@ -1,0 +1,34 @@
+import type { Readable } from 'node:stream';
+import type { Db } from '../../platform/database/schema';
+import { type CsvCell, csvStream, keptAsText } from '../../platform/sheets/csv';
+import { fieldsOf, RECORD_COLUMNS, type StoreRecord } from './records';
+import { STORE_COLUMNS, STORE_FIELDS } from './sheet-columns';
+
+const BATCH_ROWS = 200;
+
+function rowOf(record: StoreRecord): CsvCell[] {
+  const cells = { ...fieldsOf(record), code: keptAsText(record.code), phone: keptAsText(record.phone) };
+  return STORE_FIELDS.map((field) => cells[field]);
+}
+
+async function* storeRows(db: Db): AsyncGenerator<CsvCell[][]> {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const records: StoreRecord[] = await db
+      .selectFrom('stores')
+      .select(RECORD_COLUMNS)
+      .where('closedDownAt', 'is', null)
+      .where('code', '>', after)
+      .orderBy('code')
+      .limit(BATCH_ROWS)
+      .execute();
+    yield records.map(rowOf);
+    after = records.at(-1)?.code;
+  }
+}
+
+/** The hours go out in head office's own words, as they came in. */
+export const storeSheet = (db: Db): Readable =>
+  csvStream(
+    STORE_FIELDS.map((field) => STORE_COLUMNS[field].headings[0] ?? field),
+    storeRows(db),
+  );
