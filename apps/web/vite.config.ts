@@ -1,18 +1,41 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import tailwind from 'tailwindcss';
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+const PREACT_TWINS: Record<string, string> = {
+  react: 'preact/compat',
+  'react/jsx-runtime': 'preact/compat/jsx-runtime',
+  'react-dom/client': 'preact/compat/client',
+};
+
+/** Diners open the booking page on mobile data, and React's renderer alone would be half of what it may weigh. */
+const bookingOnPreact: Plugin = {
+  name: 'booking-on-preact',
+  enforce: 'pre',
+  applyToEnvironment: ({ name }) => name === 'booking',
+  resolveId(source) {
+    const twin = PREACT_TWINS[source];
+    return twin ? this.resolve(twin, here('book.html')) : null;
+  },
+};
 
 export default defineConfig({
   root: here('.'),
   base: '/pages/',
-  plugins: [react()],
+  plugins: [bookingOnPreact, react()],
   resolve: { alias: { '@': here('src') } },
   css: { postcss: { plugins: [tailwind(here('tailwind.config.ts'))] } },
-  build: {
-    emptyOutDir: true,
-    rolldownOptions: { input: ['office.html', 'book.html', 'account.html'].map(here) },
+  builder: {},
+  environments: {
+    client: {
+      build: { emptyOutDir: true, rolldownOptions: { input: [here('office.html'), here('account.html')] } },
+    },
+    booking: {
+      consumer: 'client',
+      build: { emptyOutDir: false, rolldownOptions: { input: here('book.html') } },
+    },
   },
 });

@@ -1,6 +1,7 @@
 import { getChain } from '@loyalty/contract/chain';
 import type { ReactNode } from 'react';
 import { useCall } from '@/api/hooks';
+import { useTitle } from '@/lib/useTitle';
 import { LanguageSwitch } from './LanguageSwitch';
 
 interface Props {
@@ -12,14 +13,14 @@ interface Props {
 /** A whole page that is one centred card, under the chain's name. */
 export function FormCard({ title, lead, children }: Props): ReactNode {
   const chain = useCall(getChain, {});
+  useTitle(title);
   return (
-    <div className="mx-auto flex max-w-[27rem] flex-col gap-2 px-3 pb-10 pt-2 min-[380px]:px-4 sm:pt-[8vh]">
-      <title>{title}</title>
-      <header className="flex items-center justify-between gap-2 pl-2">
+    <div className="mx-auto flex max-w-[27rem] flex-col gap-2 pb-10 pt-2 min-[380px]:px-3 sm:pt-[8vh]">
+      <header className="flex items-center justify-between gap-2 pl-4">
         <p className="min-w-0 font-bold text-accent">{chain.data?.name}</p>
         <LanguageSwitch />
       </header>
-      <main className="flex flex-col gap-5 rounded-pill bg-surface px-4 py-6 shadow-[0_4px_16px] shadow-shade/[0.08] min-[380px]:px-6 sm:px-7 sm:py-8">
+      <main className="flex flex-col gap-5 rounded-pill bg-surface px-4 py-6 shadow-[0_4px_16px] shadow-shade/[0.08] min-[380px]:px-5 sm:px-7 sm:py-8">
         <div>
           <h1 className="text-2xl font-bold">{title}</h1>
           {lead && <p className="mt-1 text-sm text-quiet">{lead}</p>}

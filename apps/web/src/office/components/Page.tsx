@@ -1,6 +1,7 @@
 import { ArrowLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'wouter';
+import { useTitle } from '@/lib/useTitle';
 import { useOfficeText } from '@/locales/office';
 import { buttonClass } from '@/ui/Button';
 
@@ -15,9 +16,9 @@ interface Props {
 
 export function Page({ title, lead, back, actions, children }: Props): ReactNode {
   const t = useOfficeText();
+  useTitle(title);
   return (
     <div className="mx-auto flex max-w-6xl flex-col gap-4">
-      <title>{title}</title>
       <div className="flex flex-wrap items-center gap-x-2 gap-y-3">
         {back && (
           <Link
