@@ -23,4 +23,9 @@ export default defineConfig([
     ignores: ['apps/mobile/**'],
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  {
+    // There is no React here, so a name that starts with "use" is no hook.
+    files: ['apps/server/**', 'e2e/**', 'bench/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
 ]);

@@ -1,0 +1,48 @@
+import type { Me, Member } from '@loyalty/contract/owner';
+import { addDays, jstDate, nextJstMidnight, toIso, toMs } from '@loyalty/rules/jst';
+import { rankStageOf } from '@loyalty/rules/rank';
+import type { Context } from '../../platform/context';
+import type { Statement } from '../../platform/database/database';
+import { Refusal } from '../../platform/refusal';
+import { chainOf } from '../chain/chain';
+
+type Row = Omit<Member, 'rankStage' | 'authSubject'> & {
+  email: string | null;
+  pinLockedUntil: string | null;
+  spins: (Me['recentSpins'][number] & { streak: number })[] | null;
+};
+
+const OVERVIEW: Statement = {
+  name: 'me',
+  text: `
+    select id, point_balance as "pointBalance", created_at as "createdAt", email, nickname,
+      birth_month as "birthMonth", birth_year as "birthYear", skewer_total as "skewerTotal",
+      push_token as "pushToken", notifications_on as "notificationsOn", pin_locked_until as "pinLockedUntil",
+      (select json_agg(json_build_object('spunOn', spun_on, 'segment', segment, 'points', points, 'streak', streak)
+                       order by spun_on desc)
+       from spins where owner_id = $1 and spun_on between $2::date - 6 and $2::date) as spins
+    from owners left join members on owner_id = id
+    where id = $1`,
+};
+
+export async function readMe(context: Context, ownerId: string, now: number): Promise<Me> {
+  const today = jstDate(now);
+  const [row] = await context.run<Row>(OVERVIEW, [ownerId, today]);
+  if (!row) throw new Refusal('UNAUTHORIZED');
+  const { spins, email, pinLockedUntil, ...profile } = row;
+  const latest = spins?.[0];
+  return {
+    ownerId,
+    pointBalance: profile.pointBalance,
+    spunToday: latest?.spunOn === today,
+    nextSpinAt: toIso(nextJstMidnight(now)),
+    serverTime: toIso(now),
+    recentSpins: spins ?? [],
+    streak: latest && latest.spunOn >= addDays(today, -1) ? latest.streak : 0,
+    activeQuestCount: 0,
+    pinLockedUntil: pinLockedUntil && toMs(pinLockedUntil) > now ? pinLockedUntil : null,
+    member:
+      email === null ? null : { ...profile, authSubject: email, rankStage: rankStageOf(profile.skewerTotal) },
+    chain: chainOf(context.settings),
+  };
+}

@@ -1,0 +1,14 @@
+import platform from './0001-platform';
+import owners from './0002-owners';
+import stores from './0003-stores';
+import office from './0004-office';
+import dailyLoop from './0005-daily-loop';
+
+/** Run in name order. A released migration is never edited: add another. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-platform': platform,
+  '0002-owners': owners,
+  '0003-stores': stores,
+  '0004-office': office,
+  '0005-daily-loop': dailyLoop,
+};

@@ -1,0 +1,18 @@
+import type { Kysely } from 'kysely';
+import type { DailyLoopTables } from './tables/daily-loop';
+import type { OfficeTables } from './tables/office';
+import type { OwnerTables } from './tables/owners';
+import type { PlatformTables } from './tables/platform';
+import type { StoreTables } from './tables/stores';
+
+/** The tables as Kysely sees them: names in camel case, instants as ISO 8601, dates as `YYYY-MM-DD`. */
+// prettier-ignore
+export type Schema =
+  & PlatformTables
+  & OwnerTables
+  & StoreTables
+  & OfficeTables
+  & DailyLoopTables;
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Schema>;

@@ -1,0 +1,18 @@
+import { Cron } from 'croner';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import type { Db } from './schema';
+
+/** The embedded engine has no background workers, so nothing else would vacuum it or trim its log. */
+export async function tidyEmbedded(db: Db): Promise<void> {
+  const { rows } = await sql<{ name: string }>`
+    select relname as name from pg_stat_user_tables
+    where n_dead_tup + n_mod_since_analyze > 500 + n_live_tup / 5`.execute(db);
+  for (const { name } of rows) await sql`vacuum analyze ${sql.table(name)}`.execute(db);
+  await sql`checkpoint`.execute(db);
+}
+
+export function scheduleUpkeep(db: Db, log: Logger): Cron {
+  const report = (err: unknown): void => log.error({ err }, 'database upkeep failed');
+  return new Cron('30 * * * * *', { protect: true, unref: true, catch: report }, () => tidyEmbedded(db));
+}

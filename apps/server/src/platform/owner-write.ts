@@ -1,0 +1,144 @@
+import type { RefusalCode } from '@loyalty/contract/refusals';
+import { toIso } from '@loyalty/rules/jst';
+import type { Context } from './context';
+import type { Statement } from './database/database';
+import { isUniqueViolation } from './database/errors';
+import { gather } from './database/gather';
+import { Refusal } from './refusal';
+import { confirmOwner, type Owner } from './sessions';
+
+/** One try at a call that moves points or vouchers. */
+export interface Attempt {
+  owner: Owner;
+  key: string | null;
+  now: number;
+}
+
+interface Definition<Input> {
+  name: string;
+  /** The SQL type of each input. Each becomes a column of `request`, under the same name. */
+  columns: Record<keyof Input, string>;
+  /**
+   * CTEs that read `request` (owner_id, now, point_balance and the inputs; one row per owner, locked)
+   * and end with `outcome (owner_id, reply jsonb)`. Leave a row out to do nothing for that owner.
+   * A reply with a `code` is a refusal whose writes still count, such as a wrong PIN.
+   */
+  steps: string;
+}
+
+interface Try<Input> {
+  /** What the key is bound to, besides the call: the voucher and branch, say. */
+  target?: string;
+  /** Null when the caller already knows that nothing can be done, and only a replay could succeed. */
+  input: Input | null;
+  /** Says why the statement did nothing, once a replay and an ended session are ruled out. */
+  explain(): Promise<Refusal> | Refusal;
+}
+
+export interface OwnerWrite<Input, Reply> {
+  (context: Context, attempt: Attempt, details: Try<Input>): Promise<Reply>;
+  statement: Statement;
+}
+
+type Request = { ownerId: string; values: unknown[] };
+type Outcome = { ownerId: string; reply: { code?: RefusalCode } };
+
+const SHARED_COLUMNS = {
+  owner_id: 'uuid',
+  token_epoch: 'int',
+  key: 'text',
+  binding: 'text',
+  now: 'timestamptz',
+};
+
+function buildStatement<Input>({ name, columns, steps }: Definition<Input>): Statement {
+  const all = Object.entries<string>({ ...SHARED_COLUMNS, ...columns });
+  // The sub-selects hide the batch's size from the planner, which would otherwise plan every batch anew.
+  const arrays = all.map(([, type], index) => `(select $${index + 1}::${type}[])`);
+  const text = `
+    with request as (
+      select asked.*, owner.point_balance
+      from unnest(${arrays.join(', ')}) as asked (${all.map(([column]) => column).join(', ')})
+      cross join lateral (
+        select point_balance from owners
+        where id = asked.owner_id and token_epoch = asked.token_epoch for no key update
+      ) owner
+      where (select true from idempotency_keys where owner_id = asked.owner_id and key = asked.key) is null
+    ), ${steps}, remembered as (
+      insert into idempotency_keys (owner_id, key, binding, reply)
+      select owner_id, key, binding, outcome.reply from outcome join request using (owner_id)
+      where key is not null and not outcome.reply ? 'code'
+    )
+    select owner_id as "ownerId", reply from outcome`;
+  return { name, text };
+}
+
+async function firstSuccess(context: Context, { owner, key }: Attempt, binding: string): Promise<unknown> {
+  if (key === null) return undefined;
+  const earlier = await context.db
+    .selectFrom('idempotencyKeys')
+    .select(['binding', 'reply'])
+    .where('ownerId', '=', owner.ownerId)
+    .where('key', '=', key)
+    .executeTakeFirst();
+  if (earlier && earlier.binding !== binding) throw new Refusal('KEY_REUSED');
+  return earlier?.reply;
+}
+
+/**
+ * A write that is one statement, so one round trip and one transaction: it checks the session, locks
+ * the owner, does its steps and saves the reply under the Idempotency-Key. Only when it does nothing
+ * are more queries spent on finding out why.
+ */
+export function defineOwnerWrite<Input extends object, Reply>(
+  definition: Definition<Input>,
+): OwnerWrite<Input, Reply> {
+  const statement = buildStatement(definition);
+  const inputNames = Object.keys(definition.columns) as (keyof Input)[];
+  const gatherers = new WeakMap<Context, (request: Request) => Promise<Outcome | undefined>>();
+
+  function submit(context: Context, request: Request): Promise<Outcome | undefined> {
+    const gatherer =
+      gatherers.get(context) ??
+      gather((batch: Request[]) =>
+        context.run<Outcome>(
+          statement,
+          request.values.map((_, column) => batch.map(({ values }) => values[column])),
+        ),
+      );
+    gatherers.set(context, gatherer);
+    return gatherer(request).catch((error: unknown) => {
+      // Another process committed the same key first; its reply is found below.
+      if (isUniqueViolation(error)) return undefined;
+      throw error;
+    });
+  }
+
+  async function write(
+    context: Context,
+    attempt: Attempt,
+    { target = '', input, explain }: Try<Input>,
+  ): Promise<Reply> {
+    const { owner, key, now } = attempt;
+    const binding = `${statement.name} ${target}`;
+    if (input) {
+      const values = [
+        owner.ownerId,
+        owner.tokenEpoch,
+        key,
+        binding,
+        toIso(now),
+        ...inputNames.map((name) => input[name]),
+      ];
+      const outcome = await submit(context, { ownerId: owner.ownerId, values });
+      if (outcome?.reply.code) throw new Refusal(outcome.reply.code, outcome.reply);
+      if (outcome) return outcome.reply as Reply;
+    }
+    await confirmOwner(context, owner);
+    const replay = await firstSuccess(context, attempt, binding);
+    if (replay) return replay as Reply;
+    throw await explain();
+  }
+
+  return Object.assign(write, { statement });
+}
