@@ -45,7 +45,7 @@ export function App(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <NavigationContainer theme={theme} linking={linking}>
             <OverlayProvider>
-              <View role="main" className="w-full flex-1 self-center web:max-w-[480px]">
+              <View testID="app" role="main" className="w-full flex-1 self-center web:max-w-[480px]">
                 <RootStack />
               </View>
             </OverlayProvider>

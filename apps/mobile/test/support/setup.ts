@@ -1,0 +1,45 @@
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+// Stand-ins for what only a phone has. Everything above them is the app's own code.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `loyalty://${path}`,
+  openURL: jest.fn(async () => true),
+}));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
+
+setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
+
+// Real replies and timers arrive whenever they like, which is what React's `act` warning is about.
+const reportError = console.error;
+console.error = (...args) => (String(args[0]).includes('act(...)') ? undefined : reportError(...args));
