@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { defineCall } from '../call';
 import { date, done, id, idParams, pageOf } from '../fields';
 import { importQuery, importReply, sheetUpload } from '../sheets';
-import { store } from '../stores';
-import { dayHoursText, storeInput } from './store-input';
+import { regularHours, store } from '../stores';
+import { dayHoursText, storeFields, storeInput } from './store-input';
 
 export const officeStore = store.extend({
   closedDown: z.boolean(),
@@ -140,7 +140,9 @@ export const previewRow = z.object({
   outcome: z.enum(['created', 'updated', 'unchanged']),
   closedDown: z.boolean(),
   reading: z.number().describe('An index into `readings`'),
-  changes: z.array(z.object({ column: z.string(), from: z.string().nullable(), to: z.string().nullable() })),
+  changes: z.array(
+    z.object({ column: storeFields.keyof(), from: z.string().nullable(), to: z.string().nullable() }),
+  ),
 });
 export type PreviewRow = z.output<typeof previewRow>;
 
@@ -148,9 +150,7 @@ export const storeImportReply = importReply.extend({
   preview: z
     .object({
       rows: z.array(previewRow),
-      readings: z.array(
-        store.pick({ hours: true, daysOff: true, holidayHours: true, holidayEveHours: true, note: true }),
-      ),
+      readings: z.array(regularHours.extend({ note: z.string().nullable(), written: z.string() })),
     })
     .optional()
     .describe('On a dry run: each good row, and each different way in which hours were understood'),

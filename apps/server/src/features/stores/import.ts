@@ -23,9 +23,11 @@ async function previewOf(plan: PlannedRow[]): Promise<Preview> {
   const preview: Preview = { rows: [], readings: [] };
   const indexByText = new Map<string, number>();
   await forEachInSlices(plan, ({ record, ...planned }) => {
+    const written = [record.hoursText, record.closedText].filter(Boolean).join('\n');
     const text = JSON.stringify([record.hoursText, record.closedText, record.note]);
     const reading =
-      indexByText.get(text) ?? preview.readings.push({ ...record.regularHours, note: record.note }) - 1;
+      indexByText.get(text) ??
+      preview.readings.push({ ...record.regularHours, note: record.note, written }) - 1;
     indexByText.set(text, reading);
     preview.rows.push({ ...planned, code: record.code, name: record.name, reading });
   });

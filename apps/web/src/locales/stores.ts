@@ -1,0 +1,118 @@
+import { defineText } from '@/lib/i18n';
+
+export const useStoresText = defineText('stores', {
+  title: { ja: '店舗', en: 'Branches' },
+  search: { ja: '店名・店舗コード・住所で検索', en: 'Search by name, code or address' },
+  filter: { ja: '絞り込み', en: 'Filter' },
+  noHours: { ja: '営業時間未登録', en: 'Hours not listed' },
+  noPin: { ja: 'PIN未設定', en: 'No PIN' },
+  closedDown: { ja: '閉店済み', en: 'Closed down' },
+  noneYet: {
+    ja: '店舗はまだありません。シートから取り込むか、店舗を追加してください。',
+    en: 'No branches yet. Import a sheet, or add a branch.',
+  },
+  noMatch: { ja: '該当する店舗がありません', en: 'No branches match' },
+  add: { ja: '店舗を追加', en: 'Add a branch' },
+  edit: { ja: '店舗を編集', en: 'Edit branch' },
+  import: { ja: 'シートから取り込む', en: 'Import a sheet' },
+  export: { ja: 'CSVに書き出す', en: 'Export CSV' },
+
+  code: { ja: '店舗コード', en: 'Code' },
+  name: { ja: '店名', en: 'Name' },
+  kana: { ja: 'フリガナ', en: 'Name in kana' },
+  prefecture: { ja: '都道府県', en: 'Prefecture' },
+  address: { ja: '住所', en: 'Address' },
+  lat: { ja: '緯度', en: 'Latitude' },
+  lng: { ja: '経度', en: 'Longitude' },
+  phone: { ja: '電話番号', en: 'Phone' },
+  hours: { ja: '営業時間', en: 'Hours' },
+  closed: { ja: '定休日', en: 'Closed days' },
+  notice: { ja: 'お客様へのお知らせ', en: 'Notice to diners' },
+  reservationUrl: { ja: '予約URL', en: 'Reservation page' },
+  bookingSeats: { ja: '予約席数', en: 'Seats for booking' },
+
+  codeRule: { ja: '文字・数字と「.」「_」「-」が使えます', en: 'Use letters, digits, ".", "_" and "-"' },
+  phoneRule: {
+    ja: '0または+で始まる電話番号を入力してください',
+    en: 'Enter a phone number that starts with 0 or +',
+  },
+  fromAddress: { ja: '住所から判断', en: 'From the address' },
+  forExample: { ja: '例：{{example}}', en: 'For example: {{example}}' },
+  hoursExample: {
+    ja: '平日 17:00～翌2:00（L.O.1:30） 土日祝 12:00～23:00',
+    en: 'Mon-Fri 17:00-26:00 (L.O. 25:30); Sat, Sun 12:00-23:00',
+  },
+  closedExample: { ja: '月曜日、日曜・祝日、不定休', en: 'Monday; Sunday and holidays' },
+  urlHint: {
+    ja: '入力すると、アプリの予約ボタンがこのページを開きます',
+    en: "The app's Reserve button opens this page",
+  },
+  seatsHint: {
+    ja: '予約URLがない店舗で、ネット予約に出す席数',
+    en: 'With no page of its own, the seats to offer on our booking page',
+  },
+  asWritten: { ja: '営業時間・定休日の入力', en: 'Hours as written' },
+  understood: { ja: '読み取り結果', en: 'Understood as' },
+  closedOn: { ja: '定休日：{{days}}', en: 'Closed: {{days}}' },
+
+  details: { ja: '基本情報', en: 'Details' },
+  reservations: { ja: '予約', en: 'Reservations' },
+  ownPage: { ja: '外部ページ', en: 'Own page' },
+  ourPage: { ja: 'ネット予約 {{seats}}席', en: 'Online, {{seats}} seats' },
+  byPhone: { ja: '電話', en: 'By phone' },
+  closeDown: { ja: '閉店にする', en: 'Close down' },
+  closeDownEffect: {
+    ja: '「{{name}}」はアプリに表示されなくなり、ネット予約とお食事券の利用を停止します。記録は残り、あとから再開できます。',
+    en: '{{name}} will leave the app, and take no more bookings or vouchers. Its records stay, and you can reopen it.',
+  },
+  closedDownNow: {
+    ja: 'この店舗は閉店済みのため、アプリに表示されません。',
+    en: 'This branch has closed down, and is not in the app.',
+  },
+  reopen: { ja: '営業を再開する', en: 'Reopen' },
+
+  special: { ja: '特別営業日', en: 'Special dates' },
+  specialLead: {
+    ja: '年末年始や臨時休業など、通常と異なる日の営業時間です。定休日や祝日の設定より優先されます。',
+    en: 'Hours for New Year, a closure or any other date. They come before closed days and holiday hours.',
+  },
+  noSpecial: { ja: '今後の特別営業日はありません', en: 'No special dates are coming' },
+  setSpecial: { ja: '特別営業日を設定', en: 'Set special hours' },
+  dates: { ja: '日付', en: 'Dates' },
+  span: { ja: '{{from}}～{{to}}', en: '{{from}} – {{to}}' },
+  from: { ja: '開始日', en: 'First date' },
+  to: { ja: '終了日', en: 'Last date' },
+  spanRule: {
+    ja: '開始日から{{days}}日間以内の日付にしてください',
+    en: 'From the first date on, for at most {{days}} days',
+  },
+  specialHint: {
+    ja: '「15:00～22:00」のような時刻、または「休業」',
+    en: 'Times such as 15:00-22:00, or "closed"',
+  },
+  allBranches: { ja: '全店舗（{{count}}店）', en: 'All branches ({{count}})' },
+  chosen: { ja: '{{count}}店を選択中', en: '{{count}} chosen' },
+  chooseShown: { ja: '該当する{{count}}店を選択', en: 'Choose these {{count}}' },
+  chooseNone: { ja: '選択を解除', en: 'Clear' },
+  chooseSome: { ja: '店舗を選択してください', en: 'Choose at least one branch' },
+  andOthers: { ja: '{{names}} ほか{{count}}店', en: '{{names}} and {{count}} more' },
+  remove: { ja: '解除', en: 'Remove' },
+  removeSpecial: { ja: '特別営業日を解除', en: 'Remove special hours' },
+  removeEffect: {
+    ja: '{{dates}}を通常の営業時間に戻します。対象：{{branches}}',
+    en: '{{dates}} will return to the usual hours at: {{branches}}',
+  },
+
+  importColumns: {
+    ja: '見出しの行に「店舗コード」「店名」「住所」「緯度」「経度」が必要です。「フリガナ」「都道府県」「電話番号」「営業時間」「定休日」「お客様へのお知らせ」「予約URL」「予約席数」は任意です。',
+    en: 'The headings are code, name, address, lat and lng, and if you wish kana, prefecture, phone, hours, closed, notice, reservationUrl and bookingSeats.',
+  },
+  importEffect: {
+    ja: '店舗コードが同じ店舗は更新し、ない店舗は追加します。シートにない店舗と列は変更しません。空欄のセルは、その項目を空にします。',
+    en: 'Branches are matched by code. Branches and columns that the sheet does not name are left alone. An empty cell empties its field.',
+  },
+  preview: { ja: '取り込む内容', en: 'Preview' },
+  result: { ja: '結果', en: 'Result' },
+  changes: { ja: '変更内容', en: 'Changes' },
+  blank: { ja: '（空欄）', en: '(empty)' },
+});
