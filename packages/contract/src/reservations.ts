@@ -31,6 +31,8 @@ export const reservationFacts = z.object({
   request: z.string().nullable(),
 });
 
+export type ReservationFacts = z.output<typeof reservationFacts>;
+
 export const reservation = reservationFacts.extend({ store: bookingBranch, cancellable: z.boolean() });
 export type Reservation = z.output<typeof reservation>;
 

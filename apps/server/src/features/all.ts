@@ -5,6 +5,7 @@ import { chain } from './chain/routes';
 import { draw } from './draw/routes';
 import { ledger } from './ledger/routes';
 import { office } from './office/routes';
+import { reservations } from './reservations/routes';
 import { roulette } from './roulette/routes';
 import { stores } from './stores/routes';
 import { vouchers } from './vouchers/routes';
@@ -16,6 +17,7 @@ export const FEATURES: readonly Feature[] = [
   draw,
   ledger,
   office,
+  reservations,
   roulette,
   stores,
   vouchers,

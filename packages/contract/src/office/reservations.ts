@@ -19,7 +19,7 @@ export const daySheet = z.object({
   seats: z.number().nullable().describe('Null when the branch takes no bookings here'),
   date: openingDate,
   today: openingDate,
-  hours: z.array(hoursRange),
+  hours: z.array(hoursRange).nullable().describe('Empty on a day off; null when the branch lists no hours'),
   stopped: z.boolean().describe('Whether online booking is stopped for the day'),
   items: z.array(sheetLine),
   slots: z.array(z.object({ startsAt: timestamp, freeSeats: z.number() })).describe('For a phone booking'),

@@ -1,3 +1,4 @@
+import { HOLD_MS } from './limits';
 import { freeSeats, type Hold } from './seats';
 import { type Calendar, datesReaching, seatingsOn } from './slots';
 
@@ -24,7 +25,13 @@ export function findStranded<H extends Hold>(
   holds: readonly H[],
   now: number,
 ): Map<H, StrandedReason> {
-  const seated: Hold[] = holds.filter((hold) => hold.startsAt <= now);
+  // Filed by two-hour block, so that a hold is compared with its neighbours and not with the whole month.
+  const seated = new Map<number, Hold[]>();
+  const seatedNear = (time: number, blocksAway: number): Hold[] => {
+    const block = Math.floor(time / HOLD_MS) + blocksAway;
+    if (!seated.has(block)) seated.set(block, []);
+    return seated.get(block)!;
+  };
   const fitsHours = new Map<number, boolean>();
 
   function reasonFor({ startsAt, party }: Hold): StrandedReason | null {
@@ -32,14 +39,16 @@ export function findStranded<H extends Hold>(
     if (terms.seats === null) return 'bookingOff';
     if (!fitsHours.has(startsAt)) fitsHours.set(startsAt, isSeating(terms, startsAt));
     if (!fitsHours.get(startsAt)) return 'hours';
-    return freeSeats(terms.seats, seated, startsAt) < party ? 'seats' : null;
+    const neighbours = seatedNear(startsAt, -1).concat(seatedNear(startsAt, 0), seatedNear(startsAt, 1));
+    return freeSeats(terms.seats, neighbours, startsAt) < party ? 'seats' : null;
   }
 
+  for (const hold of holds) if (hold.startsAt <= now) seatedNear(hold.startsAt, 0).push(hold);
   const stranded = new Map<H, StrandedReason>();
   for (const hold of holds.filter(({ startsAt }) => startsAt > now)) {
     const reason = reasonFor(hold);
     if (reason) stranded.set(hold, reason);
-    else seated.push(hold);
+    else seatedNear(hold.startsAt, 0).push(hold);
   }
   return stranded;
 }

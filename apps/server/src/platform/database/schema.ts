@@ -3,6 +3,7 @@ import type { DailyLoopTables } from './tables/daily-loop';
 import type { OfficeTables } from './tables/office';
 import type { OwnerTables } from './tables/owners';
 import type { PlatformTables } from './tables/platform';
+import type { ReservationTables } from './tables/reservations';
 import type { StoreTables } from './tables/stores';
 
 /** The tables as Kysely sees them: names in camel case, instants as ISO 8601, dates as `YYYY-MM-DD`. */
@@ -11,6 +12,7 @@ export type Schema =
   & PlatformTables
   & OwnerTables
   & StoreTables
+  & ReservationTables
   & OfficeTables
   & DailyLoopTables;
 

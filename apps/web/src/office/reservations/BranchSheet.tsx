@@ -24,7 +24,7 @@ const REFRESH_MS = 15_000;
 function Summary({ sheet }: { sheet: DaySheet }): ReactNode {
   const t = useDaySheetText();
   const expected = sheet.items.filter(({ state }) => state === 'booked' || state === 'arrived');
-  const hours = sheet.hours.map(({ open, close }) => `${open}–${close}`).join(' ');
+  const hours = sheet.hours?.map(({ open, close }) => `${open}–${close}`).join(' ') ?? '–';
   return (
     <Tiles
       tiles={[

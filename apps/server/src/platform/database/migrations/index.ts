@@ -3,6 +3,7 @@ import owners from './0002-owners';
 import stores from './0003-stores';
 import office from './0004-office';
 import dailyLoop from './0005-daily-loop';
+import reservations from './0011-reservations';
 
 /** Run in name order. A released migration is never edited: add another. */
 export const MIGRATIONS: Record<string, string> = {
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0003-stores': stores,
   '0004-office': office,
   '0005-daily-loop': dailyLoop,
+  '0011-reservations': reservations,
 };
