@@ -6,6 +6,7 @@ import { watchConnection } from '@/lib/connection';
 import { isWeb } from '@/lib/env';
 import { applyLanguage } from '@/lib/i18n/i18n';
 import { keepCacheSaved, restoreCache } from '@/src/hooks/cache/savedCache';
+import { keepFavoritesSent } from '@/src/hooks/useFavorites';
 import { usePreferences } from '@/src/state/preferences';
 import { restoreSavedStates } from '@/src/state/savedState';
 import { restoreSession } from '@/src/state/session';
@@ -42,9 +43,11 @@ export function useLaunch(): { stage: Stage; retry: () => void } {
     SplashScreen.hide();
     if (stage === 'failed') return;
     const stopSaving = keepCacheSaved();
+    const stopSending = keepFavoritesSent();
     const preload = isWeb ? setTimeout(preloadScreens, PRELOAD_AFTER_MS) : undefined;
     return () => {
       stopSaving();
+      stopSending();
       clearTimeout(preload);
     };
   }, [stage]);

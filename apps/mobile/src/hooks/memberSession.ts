@@ -1,5 +1,6 @@
 import { dropOwnersKeys } from '@/src/state/actionKeys';
-import { endMemberSession, GUEST, saveGuestToken, saveMember } from '@/src/state/session';
+import { currentOwner, endMemberSession, GUEST, saveGuestToken, saveMember } from '@/src/state/session';
+import { forgetOwnersChanges, handOverChanges } from '@/src/state/unsentFavorites';
 import { cacheKeys } from './cache/cacheKeys';
 import { queryClient } from './cache/queryClient';
 
@@ -12,8 +13,11 @@ export async function enterMember(
   const guestsCache = { queryKey: cacheKeys.owner(GUEST) };
   if (!guestMerged) return queryClient.invalidateQueries({ ...guestsCache, refetchType: 'none' });
   queryClient.removeQueries(guestsCache);
-  await Promise.all([saveGuestToken(null), dropOwnersKeys(GUEST)]);
+  await Promise.all([saveGuestToken(null), dropOwnersKeys(GUEST), handOverChanges(GUEST, member.id)]);
 }
 
 /** Needs no network. The member's cache goes, and the guest's shows again. */
-export const leaveMember = (): Promise<void> => endMemberSession('signedOut');
+export async function leaveMember(): Promise<void> {
+  const owner = currentOwner();
+  await Promise.all([endMemberSession('signedOut'), owner !== GUEST && forgetOwnersChanges(owner)]);
+}

@@ -4,9 +4,11 @@ export const OWNED = 'owned';
 export const cacheKeys = {
   news: () => ['news'],
   draw: () => ['draw'],
+  stores: () => ['stores'],
   owner: (owner: string) => [OWNED, owner],
   me: (owner: string) => [OWNED, owner, 'me'],
   ledger: (owner: string) => [OWNED, owner, 'ledger'],
+  favorites: (owner: string) => [OWNED, owner, 'favorites'],
   vouchers: (owner: string) => [OWNED, owner, 'vouchers'],
   voucher: (owner: string, id: string) => [OWNED, owner, 'voucher', id],
 };
