@@ -32,3 +32,19 @@ export const getNewsItem = defineCall({
   reply: newsItem,
   refusals: ['NOT_FOUND'],
 });
+
+export const NEWS_IMAGE_TYPE = 'image/webp';
+
+export const getNewsImage = defineCall({
+  method: 'GET',
+  path: '/news/images/:id',
+  access: 'public',
+  summary: "A published item's uploaded picture. What is at this address never changes",
+  params: idParams,
+  download: NEWS_IMAGE_TYPE,
+  refusals: ['NOT_FOUND'],
+});
+
+/** The id in an `imageUrl` that points at a picture kept on this server, else null. */
+export const uploadedImageId = (imageUrl: string): string | null =>
+  /^\/api\/news\/images\/([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/.exec(imageUrl)?.[1] ?? null;

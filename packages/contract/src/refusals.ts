@@ -41,7 +41,13 @@ export const REFUSALS = {
   ALREADY_BOOKED: [409, 'That phone number already has a booking at this branch that day.'],
   RESERVATION_SETTLED: [409, 'The booking can no longer be changed.'],
 
+  // News
+  IMAGE_UNREADABLE: [422, 'The file is not a whole JPEG, PNG or WebP picture.'],
+  IMAGE_TOO_LARGE: [422, 'The picture has too many pixels.'],
+  IMAGE_GONE: [422, 'There is no such uploaded picture. Upload it again.'],
+
   // Quests and receipts
+  RECEIPTS_REFUSED: [422, 'Some receipts have errors, so none was saved.'],
   NOT_CLAIMABLE: [409, 'The quest has no reward to claim.'],
   NOT_RECOGNIZED: [404, 'Receipt not recognized'],
   TOO_OLD: [409, 'The receipt is more than 30 days old.'],

@@ -4,6 +4,7 @@ import { accounts } from './accounts/routes';
 import { chain } from './chain/routes';
 import { draw } from './draw/routes';
 import { ledger } from './ledger/routes';
+import { news } from './news/routes';
 import { office } from './office/routes';
 import { reservations } from './reservations/routes';
 import { roulette } from './roulette/routes';
@@ -16,6 +17,7 @@ export const FEATURES: readonly Feature[] = [
   chain,
   draw,
   ledger,
+  news,
   office,
   reservations,
   roulette,

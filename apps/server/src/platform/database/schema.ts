@@ -1,5 +1,7 @@
 import type { Kysely } from 'kysely';
+import type { AccountTables } from './tables/accounts';
 import type { DailyLoopTables } from './tables/daily-loop';
+import type { NewsTables } from './tables/news';
 import type { OfficeTables } from './tables/office';
 import type { OwnerTables } from './tables/owners';
 import type { PlatformTables } from './tables/platform';
@@ -11,9 +13,11 @@ import type { StoreTables } from './tables/stores';
 export type Schema =
   & PlatformTables
   & OwnerTables
+  & AccountTables
   & StoreTables
   & ReservationTables
   & OfficeTables
+  & NewsTables
   & DailyLoopTables;
 
 /** The database, or a transaction on it. */

@@ -1,0 +1,64 @@
+import { id, instant, type Page } from '@loyalty/contract/fields';
+import type { NewsItem } from '@loyalty/contract/news';
+import type { OfficeNewsItem } from '@loyalty/contract/office/news';
+import { toIso, toMs } from '@loyalty/rules/jst';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../platform/context';
+import { readCursor, toPage } from '../../platform/cursor';
+import type { Db, Schema } from '../../platform/database/schema';
+import { PreparedJson } from '../../platform/http/prepared-json';
+import { found } from '../../platform/refusal';
+
+type NewsQuery<Row> = SelectQueryBuilder<Schema, 'news', Row>;
+
+const PAGE_SIZE = 20;
+export const NEWS_FIELDS = ['id', 'category', 'title', 'body', 'imageUrl', 'publishedAt'] as const;
+
+export const published = (db: Db, now: number): NewsQuery<NewsItem> =>
+  db
+    .selectFrom('news')
+    .select(NEWS_FIELDS)
+    .where('withdrawn', '=', false)
+    .where('publishedAt', '<=', toIso(now));
+
+async function readPage<Row extends NewsItem>(query: NewsQuery<Row>, cursor?: string): Promise<Page<Row>> {
+  const last = readCursor(cursor, z.tuple([instant.transform(toIso), id]));
+  const rest = last ? query.where(sql<boolean>`(published_at, id) < (${last[0]}, ${last[1]})`) : query;
+  const rows = await rest
+    .orderBy('publishedAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  return toPage(rows as Row[], PAGE_SIZE, (row) => [row.publishedAt, row.id]);
+}
+
+async function nextDueAt(db: Db, now: number): Promise<number | undefined> {
+  const next = await db
+    .selectFrom('news')
+    .select('publishedAt')
+    .where('publishedAt', '>', toIso(now))
+    .orderBy('publishedAt')
+    .limit(1)
+    .executeTakeFirst();
+  return next && toMs(next.publishedAt);
+}
+
+/** Every launch asks for the first page, so it is kept until a change or until the next item is due. */
+export function newsPage(
+  { cache, db }: Context,
+  now: number,
+  cursor?: string,
+): Promise<Page<NewsItem> | PreparedJson<Page<NewsItem>>> {
+  if (cursor) return readPage(published(db, now), cursor);
+  return cache.get('news', now, async () => ({
+    value: await PreparedJson.of(await readPage(published(db, now))),
+    until: await nextDueAt(db, now),
+  }));
+}
+
+export const publishedItem = async (db: Db, itemId: string, now: number): Promise<NewsItem> =>
+  found(await published(db, now).where('id', '=', itemId).executeTakeFirst());
+
+export const officeNewsPage = (db: Db, cursor?: string): Promise<Page<OfficeNewsItem>> =>
+  readPage(db.selectFrom('news').select([...NEWS_FIELDS, 'withdrawn']), cursor);
