@@ -40,7 +40,7 @@ export type CallReply<C extends Call> = C extends { reply: infer Schema extends 
   : unknown;
 
 export const KEY_HEADER = 'idempotency-key';
-/** Carries a fresh token on a reply to one that is over a day old. */
+/** Carries a fresh token on a reply to one that is over a day old, or an hour for a branch sign-in. */
 export const RENEWED_TOKEN_HEADER = 'renewed-token';
 
 /** The address of a call, from the origin. Query values that are null or undefined are left out. */

@@ -1,3 +1,4 @@
+import { RENEWED_TOKEN_HEADER } from '@loyalty/contract/call';
 import {
   addPhoneBooking,
   getDaySheet,
@@ -13,6 +14,7 @@ import {
   setSpecialDate,
 } from '@loyalty/contract/office/stores';
 import { createReservation } from '@loyalty/contract/reservations';
+import { HOUR_MS } from '@loyalty/rules/jst';
 import { beforeEach, expect, test } from 'vitest';
 import { atOnce, tally } from '../../../test/client';
 import { branchSignIn, diner, freeTimes } from '../../../test/reservations';
@@ -168,4 +170,15 @@ test('turning booking off, or closing down, strands the coming bookings and not 
   expect(await stranded(id)).toEqual([['Coming', 'bookingOff']]);
   await server.ok(closeDownStore, { token, params: { id } });
   expect(await stranded(id)).toEqual([['Coming', 'closedDown']]);
+});
+
+test('a branch that keeps its day sheet open stays signed in for days', async () => {
+  const { id } = await branch();
+  let { token: current } = await branchSignIn(server, id);
+  for (let shift = 0; shift < 6; shift++) {
+    server.advance(8 * HOUR_MS);
+    const { status, headers } = await server.call(getDaySheet, { token: current, params: { id } });
+    expect(status).toBe(200);
+    current = headers.get(RENEWED_TOKEN_HEADER)!;
+  }
 });

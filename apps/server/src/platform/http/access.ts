@@ -1,5 +1,5 @@
 import { RENEWED_TOKEN_HEADER, type Call } from '@loyalty/contract/call';
-import { DAY_MS } from '@loyalty/rules/jst';
+import { DAY_MS, HOUR_MS } from '@loyalty/rules/jst';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Author } from '../changes';
 import type { Context } from '../context';
@@ -42,6 +42,9 @@ export async function identifyCaller(
     const staff = await findStaff(context, bearer);
     if (!staff) throw new Refusal('UNAUTHORIZED');
     if (call.access === 'office' && staff.storeId) throw new Refusal('FORBIDDEN');
+    // A branch's day sheet stays open for days, and must not ask for a password in the middle of service.
+    if (staff.storeId && now - bearer.issuedAt > HOUR_MS)
+      reply.header(RENEWED_TOKEN_HEADER, context.tokens.sign(bearer, now));
     return { staff, author: { actor: staff.email, now } };
   }
 
