@@ -6,6 +6,8 @@ import { toMs, type Instant } from '@loyalty/rules/jst';
 import { CompiledQuery } from 'kysely';
 import { buildApp } from '../src/app';
 import { plantDemo } from '../src/demo/demo';
+import { tokenFor } from '../src/features/accounts/guests';
+import { createMember } from '../src/features/accounts/register';
 import { JOBS } from '../src/features/all';
 import { postEntry } from '../src/features/ledger/post';
 import { ensureFirstOfficeUser } from '../src/features/office/users';
@@ -97,6 +99,22 @@ export async function startServer(options: ServerOptions = {}) {
       const { token, ownerId } = await ok(signInGuest, { body: { deviceId } });
       if (points) await grantPoints(ownerId, points);
       return { token: token as string, ownerId: ownerId as string, deviceId };
+    },
+    /** A member whose address counts as confirmed. They hold a welcome voucher; `deviceId` merges that guest. */
+    async member({
+      points = 0,
+      ...given
+    }: Partial<Parameters<typeof createMember>[1]> & { points?: number } = {}) {
+      const form = {
+        email: `${randomUUID()}@example.com`,
+        password: 'member-password',
+        nickname: 'たろう',
+        birthMonth: 7,
+        ...given,
+      };
+      const owner = await createMember(context, form, clock());
+      if (points) await grantPoints(owner.ownerId, points);
+      return { ...form, token: tokenFor(context, owner, clock()), ownerId: owner.ownerId };
     },
     officeToken: async (): Promise<string> => (await ok(signInOffice, { body: OFFICE })).token,
     async stop() {

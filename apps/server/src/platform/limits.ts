@@ -2,6 +2,7 @@ import { toIso, toMs } from '@loyalty/rules/jst';
 import { sql } from 'kysely';
 import type { Context } from './context';
 import type { Statement } from './database/database';
+import type { Db } from './database/schema';
 import { deleteInBatches, type Job } from './jobs';
 import { Refusal } from './refusal';
 import { keyedHash } from './secret';
@@ -52,6 +53,11 @@ export async function refundTry(context: Context, limit: Limit, subject: string)
     .set({ count: sql`greatest(count - 1, 0)` })
     .where('key', '=', limitKey(context, limit, subject))
     .execute();
+}
+
+export async function forgetTries(context: Context, tx: Db, limits: Limit[], subject: string): Promise<void> {
+  const keys = limits.map((limit) => limitKey(context, limit, subject));
+  await tx.deleteFrom('limitCounters').where('key', 'in', keys).execute();
 }
 
 export const forgetEndedLimits: Job = {

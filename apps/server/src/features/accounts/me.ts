@@ -1,13 +1,16 @@
 import type { Me, Member } from '@loyalty/contract/owner';
+import { isBirthdayDue } from '@loyalty/rules/birthday';
 import { addDays, jstDate, nextJstMidnight, toIso, toMs } from '@loyalty/rules/jst';
 import { rankStageOf } from '@loyalty/rules/rank';
 import type { Context } from '../../platform/context';
 import type { Statement } from '../../platform/database/database';
-import { Refusal } from '../../platform/refusal';
+import { found, Refusal } from '../../platform/refusal';
 import { chainOf } from '../chain/chain';
+import { grantMissedBirthday } from './gifts';
 
 type Row = Omit<Member, 'rankStage' | 'authSubject'> & {
   email: string | null;
+  birthdayYear: number;
   pinLockedUntil: string | null;
   spins: (Me['recentSpins'][number] & { streak: number })[] | null;
 };
@@ -16,7 +19,8 @@ const OVERVIEW: Statement = {
   name: 'me',
   text: `
     select id, point_balance as "pointBalance", created_at as "createdAt", email, nickname,
-      birth_month as "birthMonth", birth_year as "birthYear", skewer_total as "skewerTotal",
+      birth_month as "birthMonth", birth_year as "birthYear", birthday_year as "birthdayYear",
+      skewer_total as "skewerTotal",
       push_token as "pushToken", notifications_on as "notificationsOn", pin_locked_until as "pinLockedUntil",
       (select json_agg(json_build_object('spunOn', spun_on, 'segment', segment, 'points', points, 'streak', streak)
                        order by spun_on desc)
@@ -30,6 +34,7 @@ export async function readMe(context: Context, ownerId: string, now: number): Pr
   const [row] = await context.run<Row>(OVERVIEW, [ownerId, today]);
   if (!row) throw new Refusal('UNAUTHORIZED');
   const { spins, email, pinLockedUntil, ...profile } = row;
+  if (email !== null && isBirthdayDue(profile, now)) await grantMissedBirthday(context, ownerId, now);
   const latest = spins?.[0];
   return {
     ownerId,
@@ -46,3 +51,6 @@ export async function readMe(context: Context, ownerId: string, now: number): Pr
     chain: chainOf(context.settings),
   };
 }
+
+export const readMember = async (context: Context, ownerId: string, now: number): Promise<Member> =>
+  found((await readMe(context, ownerId, now)).member);

@@ -16,6 +16,7 @@ export interface OwnerTables {
     nickname: string;
     birthMonth: number;
     birthYear: number | null;
+    birthdayYear: Generated<number>;
     skewerTotal: Generated<number>;
     pushToken: string | null;
     notificationsOn: Generated<boolean>;
