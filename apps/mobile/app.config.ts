@@ -21,16 +21,18 @@ const REASONS = {
 };
 
 const config: ExpoConfig = {
-  name: process.env.CHAIN_NAME ?? 'Kushi Club',
+  name: process.env.CHAIN_NAME ?? '串どころ',
   slug: 'loyalty',
   scheme: 'loyalty',
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
   locales: { en: { ios: REASONS.en }, ja: { ios: REASONS.ja } },
   ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.accent.DEFAULT },
     blockedPermissions: [
       'RECORD_AUDIO',
       'READ_EXTERNAL_STORAGE',
@@ -38,8 +40,12 @@ const config: ExpoConfig = {
       'SYSTEM_ALERT_WINDOW',
     ].map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', themeColor: colors.accent.DEFAULT },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: colors.accent.DEFAULT },
   plugins: [
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.accent.DEFAULT },
+    ],
     ['expo-localization', { supportedLocales: ['ja', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

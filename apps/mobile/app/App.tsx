@@ -16,6 +16,13 @@ import { useLaunch } from './useLaunch';
 
 const theme: Theme = {
   ...DefaultTheme,
+  // The same face as the screens' own text, also in a browser.
+  fonts: {
+    regular: { fontFamily: 'System', fontWeight: '400' },
+    medium: { fontFamily: 'System', fontWeight: '500' },
+    bold: { fontFamily: 'System', fontWeight: '600' },
+    heavy: { fontFamily: 'System', fontWeight: '700' },
+  },
   colors: {
     primary: colors.accent.DEFAULT,
     background: colors.page,

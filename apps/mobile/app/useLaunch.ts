@@ -14,7 +14,7 @@ import { preloadScreens } from './navigation/lazyScreen';
 
 type Stage = 'restoring' | 'ready' | 'failed';
 
-const PRELOAD_AFTER_MS = 1500;
+const PRELOAD_AFTER_MS = 300;
 
 void SplashScreen.preventAutoHideAsync();
 onlineManager.setEventListener(watchConnection);

@@ -20,7 +20,7 @@ test('a new guest spins, plays the draw and holds a voucher for 30 days', async 
   expect(screen.getByRole('button', { name: 'Come back tomorrow' })).toBeDisabled();
 
   await server.rig(0, 0);
-  await tap('Go to the draw');
+  await tap('You can play the draw once');
   await tap('Play · 10 pt');
   await tap('Skip');
   await screen.findByText('Jackpot!');

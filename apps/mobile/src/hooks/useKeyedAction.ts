@@ -25,8 +25,12 @@ interface KeyedAction<Input, Result> {
 }
 
 /** Refetches what the current owner has on screen, and marks the rest of theirs stale. */
-export const refetchHoldings = (): Promise<void> =>
-  queryClient.invalidateQueries({ queryKey: cacheKeys.owner(currentOwner()) });
+export async function refetchHoldings(): Promise<void> {
+  const holdings = { queryKey: cacheKeys.owner(currentOwner()) };
+  // A first load that is still under way would be kept, though it may have been answered before the change.
+  await queryClient.cancelQueries(holdings);
+  await queryClient.invalidateQueries(holdings);
+}
 
 async function attempt<Input, Result>(
   action: KeyedAction<Input, Result>,

@@ -5,48 +5,16 @@ import { art, colors } from '@loyalty/theme/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { G, Line } from 'react-native-svg';
 import { Badge } from '@/components/atoms/Badge/Badge';
-import { Figure } from '@/components/atoms/Mascot/Figure';
-import { Waves } from '@/components/atoms/Waves/Waves';
 import { Text } from '@/components/ui/Text/Text';
 import { useFormat } from '@/lib/format';
-
-const STUB_WIDTH = 72;
+import { Stub, STUB_WIDTH } from './Stub';
 
 interface Props {
   voucher: Voucher;
   now: number;
   /** The colour behind the ticket, which shows through its notches. */
   ground?: string;
-}
-
-function Stub({ isSpent }: { isSpent: boolean }): ReactNode {
-  return (
-    <View aria-hidden className="items-center justify-center" style={{ width: STUB_WIDTH }}>
-      {isSpent ? <Waves ground={colors.border} line={colors.surface} /> : <Waves />}
-      <View>
-        <Svg width={60} height={80} viewBox="-57 44 120 152">
-          <G opacity={isSpent ? 0.45 : 1}>
-            <Figure stage={isSpent ? 1 : 2} mood={isSpent ? 'sleep' : 'smile'} />
-          </G>
-        </Svg>
-      </View>
-      <View className="absolute inset-y-0 right-0">
-        <Svg width={3} height="100%">
-          <Line
-            x1={3}
-            x2={3}
-            y2="100%"
-            stroke={colors.surface}
-            strokeWidth={5}
-            strokeDasharray="0.1 9"
-            strokeLinecap="round"
-          />
-        </Svg>
-      </View>
-    </View>
-  );
 }
 
 function Seal({ label, color }: { label: string; color: string }): ReactNode {
@@ -71,7 +39,7 @@ export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode
   return (
     <View className="overflow-hidden">
       <View className="min-h-[116px] flex-row overflow-hidden rounded-card bg-surface">
-        <Stub isSpent={isSpent} />
+        <Stub yen={voucher.faceValueYen} isSpent={isSpent} />
         <View className="flex-1 justify-center gap-0.5 rounded-r-card border-y border-r border-border py-3 pl-4 pr-3">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="meta" className="font-semibold">

@@ -25,7 +25,7 @@ const [edgeX, edgeY] = [RADIUS * Math.sin(halfAngle), -RADIUS * Math.cos(halfAng
 const SLICE = `M0 0L${-edgeX} ${edgeY}A${RADIUS} ${RADIUS} 0 0 1 ${edgeX} ${edgeY}Z`;
 
 // SVG text in a browser would otherwise be serif.
-const fontFamily = isWeb ? 'system-ui, sans-serif' : undefined;
+const fontFamily = isWeb ? '-apple-system, Roboto, Arial, sans-serif' : undefined;
 
 /** The part that turns. With a `winner`, the other segments are dimmed. */
 export function WheelFace({ size, winner }: { size: number; winner?: number }): ReactNode {
@@ -42,7 +42,7 @@ export function WheelFace({ size, winner }: { size: number; winner?: number }): 
               pt
             </Text>
           </G>
-          {winner !== undefined && winner !== segment && <Path d={SLICE} fill={art.night} opacity={0.45} />}
+          {winner !== undefined && winner !== segment && <Path d={SLICE} fill={art.night} opacity={0.6} />}
         </G>
       ))}
       {SEGMENT_POINTS.map((_, segment) => (

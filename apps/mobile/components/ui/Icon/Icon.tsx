@@ -15,7 +15,7 @@ interface Props {
 export function Icon({ name, size = 20, color = colors.accent.DEFAULT }: Props): ReactNode {
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Feather name={name} size={size} color={color} />
+      <Feather name={name} size={size} color={color} style={{ lineHeight: size }} />
     </View>
   );
 }

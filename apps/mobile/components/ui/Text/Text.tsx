@@ -8,5 +8,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', className, ...props }: Props): ReactNode {
   const level = props.role === 'heading' ? { 'aria-level': 2 } : undefined;
-  return <NativeText className={textStyle({ variant, class: className })} {...level} {...props} />;
+  return (
+    <NativeText
+      lineBreakStrategyIOS="standard"
+      className={textStyle({ variant, class: className })}
+      {...level}
+      {...props}
+    />
+  );
 }

@@ -21,7 +21,7 @@ export const common = {
   loadOffline: { en: 'Connect to load this', ja: '通信できる場所で表示してください' },
   offline: {
     en: "You're offline. Showing what was saved.",
-    ja: 'オフラインです。保存済みの内容を表示しています',
+    ja: 'オフラインです。保存済みの内容を表示中',
   },
 
   points_one: { en: '{{count}} point', ja: '{{count}}ポイント' },

@@ -2,7 +2,7 @@ import type { Strings } from '../languages';
 
 export const draw = {
   headline: { en: 'Every play wins', ja: 'ハズレなし抽選会' },
-  lead: { en: 'Win a voucher worth up to {{value}}', ja: '最大{{value}}のお食事券が当たる' },
+  lead: { en: 'Win a voucher worth up to {{value}}', ja: '最大{{value}}の\nお食事券が当たる' },
   cost: { en: 'One play', ja: '1回あたり' },
   play: { en: 'Play', ja: '抽選する' },
   connect: { en: 'Connect to play', ja: '抽選には通信が必要です' },

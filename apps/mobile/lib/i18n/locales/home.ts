@@ -8,14 +8,10 @@ export const home = {
     ja: '保有ポイント {{balance}}。ポイント履歴を開く',
   },
   openRank: { en: 'Rank: {{name}}', ja: 'ランク：{{name}}' },
-  expiringOne: { en: 'Your {{value}} voucher expires {{when}}', ja: '{{value}}のお食事券は{{when}}までです' },
+  expiringOne: { en: 'Your {{value}} voucher expires {{when}}', ja: '{{value}}券の期限は{{when}}まで' },
   expiringMany: {
     en: '{{count}} vouchers expire soon. The first, {{value}}, on {{when}}',
     ja: '期限が近いお食事券が{{count}}枚あります（{{value}}券は{{when}}まで）',
-  },
-  notUpdated: {
-    en: "Couldn't update your points. Try again",
-    ja: 'ポイントを更新できませんでした。タップして再読み込み',
   },
   quests: { en: 'Quests', ja: 'クエスト' },
   questsActive: { en: '{{count}} active', ja: '{{count}}件 開催中' },

@@ -7,6 +7,11 @@ export const points = {
   plays_one: { en: 'You can play the draw once', ja: '抽選に{{count}}回チャレンジできます' },
   plays_other: { en: 'You can play the draw {{count}} times', ja: '抽選に{{count}}回チャレンジできます' },
 
+  notUpdated: {
+    en: "Couldn't update your points. Try again",
+    ja: 'ポイントを更新できませんでした。タップして再読み込み',
+  },
+
   history: { en: 'Point history', ja: 'ポイント履歴' },
   neverExpire: { en: 'Points never expire.', ja: 'ポイントに有効期限はありません' },
   noHistory: { en: 'No points yet', ja: 'ポイント履歴はまだありません' },

@@ -16,5 +16,4 @@ export const roulette = {
   streak: { en: '{{count}}-day streak', ja: '{{count}}日連続' },
   dayWon: { en: '{{day}}: {{points}}', ja: '{{day}}：{{points}}' },
   dayOpen: { en: '{{day}}: no spin', ja: '{{day}}：未参加' },
-  toDraw: { en: 'Go to the draw', ja: '抽選にチャレンジ' },
 } satisfies Strings;

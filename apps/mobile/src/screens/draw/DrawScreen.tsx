@@ -21,6 +21,7 @@ import { useDrawTable, usePlay } from '@/src/hooks/useDraw';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useMe } from '@/src/hooks/useMe';
 import { useRefresh } from '@/src/hooks/useRefresh';
+import { StalePointsNotice } from '../points/StalePointsNotice';
 import { DrawBanner } from './DrawBanner';
 import { PrizeList } from './PrizeList';
 import { Reveal } from './Reveal';
@@ -81,6 +82,7 @@ export function DrawScreen(): ReactNode {
       header={!isOnline && <OfflineBanner message={t('draw.connect')} />}
       footer={footer}
     >
+      {table.data && <StalePointsNotice />}
       <Loaded
         query={table}
         skeleton={

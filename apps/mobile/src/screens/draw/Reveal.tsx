@@ -1,10 +1,12 @@
 import type { DrawOutcome } from '@loyalty/contract/draw';
-import { colors } from '@loyalty/theme/tokens';
+import { art, colors } from '@loyalty/theme/tokens';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Confetti } from '@/components/atoms/Confetti/Confetti';
+import { Mascot } from '@/components/atoms/Mascot/Mascot';
 import { Pop } from '@/components/atoms/Pop/Pop';
 import { Waves } from '@/components/atoms/Waves/Waves';
 import { Ticket } from '@/components/organisms/Ticket/Ticket';
@@ -13,6 +15,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { announce } from '@/lib/announce';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
+import { useMe } from '@/src/hooks/useMe';
 import { useNow } from '@/src/hooks/useNow';
 import { Ball } from './Ball';
 import { Drum, drumShowMs } from './Drum';
@@ -31,7 +34,8 @@ function Prize({ outcome: { tier, voucher }, withShow, children }: Props): React
   const format = useFormat();
   const now = useNow();
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const ballSize = Math.min(116, useWindowDimensions().height / 7.5);
+  const stage = useMe().data?.member?.rankStage ?? 1;
   const look = lookOf(tier);
   const ink = { color: look.ink };
 
@@ -43,11 +47,23 @@ function Prize({ outcome: { tier, voucher }, withShow, children }: Props): React
 
   return (
     <View className="flex-1" style={{ backgroundColor: look.ground, paddingTop: top }}>
+      <StatusBar style={look.ground === art.night ? 'light' : 'dark'} />
       <ScrollView contentContainerClassName="w-full max-w-[440px] grow justify-center gap-3 self-center p-4">
         <View className="items-center py-2">
           {look.rays && <Rays color={look.rays} moving={withShow} />}
           <Pop>
-            <Ball tier={tier} size={Math.min(148, height / 7)} />
+            <View className="flex-row items-end">
+              <Mascot stage={stage} size={ballSize * 1.5} mood="joy" />
+              <View
+                style={{
+                  marginLeft: -ballSize * 0.2,
+                  marginRight: ballSize * 0.25,
+                  marginBottom: ballSize * 0.05,
+                }}
+              >
+                <Ball tier={tier} size={ballSize} />
+              </View>
+            </View>
           </Pop>
         </View>
         <View className="items-center pb-2">
@@ -90,6 +106,7 @@ export function Reveal(props: Props): ReactNode {
       className="flex-1 items-center"
       style={{ paddingBottom: bottom + 24, backgroundColor: colors.accent.DEFAULT }}
     >
+      <StatusBar style="light" />
       <Waves />
       <View className="flex-1 items-center justify-center gap-6">
         <Drum size={260} tier={tier} />

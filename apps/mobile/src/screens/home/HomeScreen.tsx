@@ -4,7 +4,6 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { Card } from '@/components/atoms/Card/Card';
-import { Notice } from '@/components/atoms/Notice/Notice';
 import { ListFrame } from '@/components/molecules/ListFrame/ListFrame';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
@@ -17,6 +16,7 @@ import { useRefresh } from '@/src/hooks/useRefresh';
 import { useSpinWeek } from '@/src/hooks/useRoulette';
 import { useVouchers } from '@/src/hooks/useVouchers';
 import { useIsMember } from '@/src/state/session';
+import { StalePointsNotice } from '../points/StalePointsNotice';
 import { SpinButton } from '../roulette/SpinButton';
 import { ExpiryNotice } from './ExpiryNotice';
 import { LatestNews } from './LatestNews';
@@ -30,7 +30,7 @@ export function HomeScreen(): ReactNode {
   const isMember = useIsMember();
   const now = useNow();
   const week = useSpinWeek();
-  const { data: me, isError } = useMe();
+  const me = useMe().data;
   const vouchers = useVouchers().query.data;
   const usable = vouchersIn('usable', vouchers ?? [], now);
   const hasSpun = week.todaysSpin !== undefined;
@@ -43,9 +43,7 @@ export function HomeScreen(): ReactNode {
   return (
     <ScreenFrame {...refresh}>
       {!isOnline && hasSpun && <OfflineBanner />}
-      {isOnline && isError && (
-        <Notice tone="amber" icon="alert-circle" message={t('home.notUpdated')} onPress={refresh.onRefresh} />
-      )}
+      <StalePointsNotice />
       <PointsCard balance={balance} member={me?.member} hasSpun={hasSpun} />
       <Card
         icon="sun"

@@ -69,14 +69,8 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
           <Badge tone="purple" label={name} className="-mt-2 self-center" />
         </Touchable>
       </View>
-      <View className="rounded-b-dialog border-x border-b border-border bg-surface">
-        <Touchable
-          onPress={() => navigation.navigate('Tabs', { screen: 'Draw' })}
-          className="flex-row items-center gap-3 px-4 py-3"
-        >
-          <DrawProgress balance={balance ?? 0} />
-          <Icon name="chevron-right" size={18} color={colors.quiet} />
-        </Touchable>
+      <View className="rounded-b-dialog border-x border-b border-border bg-surface px-4 py-3">
+        <DrawProgress balance={balance} onPress={() => navigation.navigate('Tabs', { screen: 'Draw' })} />
       </View>
     </View>
   );

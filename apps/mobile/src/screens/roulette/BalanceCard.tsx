@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +17,7 @@ interface Props {
 
 export function BalanceCard({ balance, gained }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [toCount, setToCount] = useState(gained);
   useEffect(() => {
     if (toCount === 0) return;
@@ -34,7 +36,10 @@ export function BalanceCard({ balance, gained }: Props): ReactNode {
         <Text className="font-bold">{t('points.balance')}</Text>
         <PointFigure points={shown} size="text-3xl" />
       </View>
-      <DrawProgress balance={shown ?? 0} />
+      <DrawProgress
+        balance={shown}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Draw' }, { pop: true })}
+      />
     </Card>
   );
 }

@@ -1,4 +1,3 @@
-import { pointsUntilDraw } from '@loyalty/rules/draw';
 import { art } from '@loyalty/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -21,15 +20,19 @@ export function RouletteScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
-  const { week, balance, rotation, isTurning, celebrates, start } = useWheelShow();
-  const won = week.todaysSpin;
+  const { week, balance, won, rotation, isTurning, celebrates, start } = useWheelShow();
   const gained = celebrates && won ? won.points : 0;
   const size = Math.max(200, Math.min(width - 64, height - 370, 340));
 
   return (
     <ScreenFrame
       footer={
-        <SpinButton label={t('roulette.spin')} isUsed={Boolean(won)} busy={isTurning} onPress={start} />
+        <SpinButton
+          label={t('roulette.spin')}
+          isUsed={week.todaysSpin !== undefined}
+          busy={isTurning}
+          onPress={start}
+        />
       }
     >
       <View className="items-center gap-2 overflow-hidden rounded-dialog px-2 pb-4 pt-3">
@@ -51,14 +54,6 @@ export function RouletteScreen(): ReactNode {
         {gained > 0 && <Confetti pieces={8 + gained * 2} />}
       </View>
       <BalanceCard key={gained} balance={balance} gained={gained} />
-      {won && pointsUntilDraw(balance ?? 0) === 0 && (
-        <Button
-          variant="outline"
-          icon="gift"
-          label={t('roulette.toDraw')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Draw' }, { pop: true })}
-        />
-      )}
       <Card>
         <WeekStamps week={week} />
       </Card>

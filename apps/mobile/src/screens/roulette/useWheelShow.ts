@@ -1,3 +1,4 @@
+import type { SpinResult } from '@loyalty/rules/roulette';
 import type { SpinWeek } from '@loyalty/rules/spinWeek';
 import { CRUISE_DEGREES_PER_MS, rotationFor, slowDown } from '@loyalty/rules/wheel';
 import { t } from 'i18next';
@@ -20,6 +21,7 @@ interface Shown {
 interface WheelShow extends Shown {
   rotation: SharedValue<number>;
   isTurning: boolean;
+  won: SpinResult | undefined;
   /** The wheel has just stopped on a win, with motion welcome. */
   celebrates: boolean;
   start: () => Promise<void>;
@@ -31,7 +33,10 @@ export function useWheelShow(): WheelShow {
   const live: Shown = { week: useSpinWeek(), balance: useMe().data?.pointBalance };
   const [held, setHeld] = useState<Shown | null>(null);
   const [celebrates, setCelebrates] = useState(false);
-  const segment = live.week.todaysSpin?.segment;
+  // Kept apart from the week, so that a spin which ends just after midnight still shows what it won.
+  const [justWon, setJustWon] = useState<SpinResult | null>(null);
+  const won = held ? undefined : (live.week.todaysSpin ?? justWon ?? undefined);
+  const segment = won?.segment;
   const rotation = useSharedValue(segment === undefined ? 0 : rotationFor(segment));
   const landedOn = useRef(segment);
   const isRunning = useRef(false);
@@ -66,11 +71,12 @@ export function useWheelShow(): WheelShow {
     }
     isRunning.current = false;
     setHeld(null);
+    setJustWon(result);
     if (!result) return;
     setCelebrates(withShow);
     haptics.success();
     announce(t('roulette.won', { count: result.points }));
   }
 
-  return { ...(held ?? live), rotation, isTurning: held !== null, celebrates, start };
+  return { ...(held ?? live), won, rotation, isTurning: held !== null, celebrates, start };
 }

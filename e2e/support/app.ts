@@ -1,0 +1,11 @@
+import type { Page } from 'playwright-core';
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const seesButton = (page: Page, name: string, { disabled }: { disabled: boolean }) =>
+  page.getByRole('button', { name, exact: true, disabled }).waitFor();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+export const balanceOnHome = (page: Page, points: number) =>
+  button(page, new RegExp(`^Your points: ${points}\\.`)).waitFor();
