@@ -73,8 +73,8 @@ class ClauseReader {
   }
 
   private refuseFrom(word: Word): never {
-    const previous = this.previous();
-    return refuse('notUnderstood', this.text.slice(previous?.kind === 'days' ? previous.start : word.start));
+    const daysAwaitHours = this.clause.days.length > 0 && !hasHours(this.clause);
+    return refuse('notUnderstood', this.text.slice(daysAwaitHours ? this.clause.start : word.start));
   }
 
   private readDays(word: Word & { kind: 'days' }): void {

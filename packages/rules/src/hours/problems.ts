@@ -90,7 +90,8 @@ class Unreadable extends Error {
 
 /** Stops a reading. Only `attempt` catches it, so it never leaves this folder. */
 export function refuse(cause: HoursCause, quote: string, weekdays: number[] = []): never {
-  throw new Unreadable({ cause, quote, weekdays });
+  // A quote that starts inside brackets leaves their end out too.
+  throw new Unreadable({ cause, quote: quote.replace(/^([^()]+)\)$/, '$1'), weekdays });
 }
 
 export type Reading<Value> = { ok: true; value: Value } | { ok: false; problem: HoursProblem };

@@ -95,7 +95,7 @@ function looseRemarkAt(text: string, at: number, words: Word[]): Word {
   if (time?.kind === 'time' && to?.kind === 'to' && !/^\s*\d/.test(rest)) {
     refuse('noClosingTime', text.slice(time.start, end));
   }
-  const days = words.at(-1)?.kind === 'days' ? words.at(-1) : undefined;
+  const days = words[words.findLastIndex(({ kind }) => kind !== 'days') + 1];
   return refuse('notUnderstood', text.slice(days?.start ?? start, end).replace(/^[\s/、,]+/, ''));
 }
 

@@ -102,6 +102,22 @@ async function storedByCode(db: Db, rows: ReadRow[]): Promise<Map<string | undef
   return new Map(stores.map((store) => [store.code, store]));
 }
 
+/** Finds the stored code that a new one may stand for: "001" for "1", or "1" for "001", if the file lacks it. */
+async function lookalikeFinder(db: Db, rows: ReadRow[]): Promise<(code: string) => string | undefined> {
+  const inFile = new Set(rows.map(({ fields }) => fields.code));
+  const stored = await db.selectFrom('stores').select('code').execute();
+  const byDigits = new Map<string, string>();
+  await forEachInSlices(
+    stored,
+    ({ code }) => inFile.has(code) || byDigits.set(withoutLeadingZeros(code), code),
+  );
+  return (code) => {
+    const digits = withoutLeadingZeros(code);
+    const other = byDigits.get(digits);
+    return code === digits || other === digits ? other : undefined;
+  };
+}
+
 /** Checks every cell and code. This needs no database, so it is done before the transaction starts. */
 export async function readRows(sheet: StoreSheet): Promise<ReadRow[]> {
   const rows: ReadRow[] = [];
@@ -123,9 +139,7 @@ export async function readRows(sheet: StoreSheet): Promise<ReadRow[]> {
 
 /** Works out what each good row would do. Each bad one adds to the sheet's errors. */
 export async function planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): Promise<PlannedRow[]> {
-  const allCodes = await db.selectFrom('stores').select('code').execute();
-  const lookalikes = new Map<string, string>();
-  await forEachInSlices(allCodes, ({ code }) => lookalikes.set(withoutLeadingZeros(code), code));
+  const lookalikeOf = await lookalikeFinder(db, rows);
   const missing = NEEDED_FIELDS.filter((field) => sheet.rows[0]?.cells[field] === undefined);
 
   const plan: PlannedRow[] = [];
@@ -134,7 +148,7 @@ export async function planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): Pr
     await forEachInSlices(batch, (read) => {
       const { code } = read.fields;
       const stored = stores.get(code);
-      const lookalike = code && !stored && lookalikes.get(withoutLeadingZeros(code));
+      const lookalike = code && !stored && lookalikeOf(code);
       if (lookalike) {
         sheet.errors.push(sheet.errorAt(read.row, 'code', lookalikeCode(code, lookalike)));
       } else if (code && !stored && missing[0]) {

@@ -115,6 +115,10 @@ it('refuses a code whose zeros a spreadsheet dropped, instead of adding the bran
     [1, '浅草店', '東京都台東区1', 35.71, 139.79],
   ]);
   expect(errorsOf(await upload(file, false, XLSX_TYPE))).toEqual([expect.stringContaining('there is "001"')]);
+
+  const others =
+    'code,name,address,lat,lng\n001,A,東京都1,35.7,139.7\n1,B,東京都2,35.7,139.7\n0002,C,東京都3,35.7,139.7';
+  expect(countsOf(await upload(others))).toEqual([2, 1, 0]);
 });
 
 it('exports a file that imports back unchanged, and that rebuilds the same branches', async () => {

@@ -1,9 +1,9 @@
 import type { OfficeStore } from '@loyalty/contract/office/stores';
+import { searchStores } from '@loyalty/rules/storeSearch';
 
-const fold = (text: string): string => text.normalize('NFKC').toLowerCase();
-
+/** The app's search, and the branch code as well. */
 export function matching(stores: OfficeStore[], typed: string): OfficeStore[] {
-  return stores.filter(({ code, name, kana, address }) =>
-    fold(`${code} ${name} ${kana} ${address}`).includes(fold(typed)),
-  );
+  const found = new Set(searchStores(stores, typed));
+  const code = typed.normalize('NFKC').toLowerCase();
+  return stores.filter((store) => found.has(store) || store.code.toLowerCase().includes(code));
 }
