@@ -130,7 +130,8 @@ class ClauseReader {
       !isLabel(previous) &&
       first.kind === 'time'
     ) {
-      refuse('addOrReplace', quote);
+      const isInside = this.clause.ranges.some(({ open, close }) => range.open < close && open < range.close);
+      refuse(isInside ? 'rangesOverlap' : 'addOrReplace', quote);
     }
     if (this.clause.ranges.length === 0) this.hoursDepth = this.depth;
     this.clause.ranges.push({ ...range, quote, standsApart });

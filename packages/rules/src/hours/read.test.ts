@@ -102,6 +102,7 @@ describe('hours', () => {
     ['5:30~11:00', 'morningOrEvening'],
     ['11:00~14:00 7:00~10:00', 'morningOrEvening', '7:00~10:00'],
     ['11:00~22:00 15:00~17:00', 'rangesOverlap', '15:00~17:00'],
+    ['11:00-22:00（14:00-17:00休憩）', 'rangesOverlap', '14:00-17:00'],
     ['17:00-23:00(L.O.23:30)', 'lastOrderOutside', '23:30'],
     ['17:00-36:01', 'impossibleTime'],
     ['17:60-23:00', 'impossibleTime', '17:60'],
@@ -157,11 +158,14 @@ describe('closed days', () => {
     expect(read('17:00-23:00', '日曜・祝日').regular).toMatchObject({ daysOff: [0], holidayHours: [] });
   });
 
-  it.each(['第3月曜', '月曜（祝日の場合は翌日）', '1月1日', '月末'])('refuses %s', (closed) => {
-    const reading = readHours({ hours: '17:00-23:00', closed });
-    expect(reading.field).toBe('closed');
-    expect(explainHoursProblem(reading.problem, 'en')).toContain('special dates');
-  });
+  it.each(['第3月曜', '月曜（祝日の場合は翌日）', '1月1日', '月末', '月曜不定休', '不定休（月曜）'])(
+    'refuses %s',
+    (closed) => {
+      const reading = readHours({ hours: '17:00-23:00', closed });
+      expect(reading.field).toBe('closed');
+      expect(explainHoursProblem(reading.problem, 'en')).toContain('special dates');
+    },
+  );
 });
 
 describe('a special date', () => {
