@@ -30,4 +30,5 @@ export const STACK: Partial<Record<keyof StackParams, Entry>> = {
   DrawRules: { path: 'draw/rules', title: 'draw.rules', screen: lazyScreen(() => import('@/src/screens/draw/DrawRulesScreen'), 'DrawRulesScreen') },
   PointHistory: { path: 'points', title: 'points.history', screen: lazyScreen(() => import('@/src/screens/points/PointHistoryScreen'), 'PointHistoryScreen') },
   VoucherDetail: { path: 'vouchers/:id', title: 'vouchers.title', screen: lazyScreen(() => import('@/src/screens/vouchers/VoucherDetailScreen'), 'VoucherDetailScreen') },
+  StoreDetail: { path: 'stores/:id', title: 'stores.detail', screen: lazyScreen(() => import('@/src/screens/stores/StoreDetailScreen'), 'StoreDetailScreen') },
 };

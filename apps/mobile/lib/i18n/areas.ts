@@ -3,6 +3,7 @@ import { draw } from './locales/draw';
 import { home } from './locales/home';
 import { points } from './locales/points';
 import { roulette } from './locales/roulette';
+import { stores } from './locales/stores';
 import { vouchers } from './locales/vouchers';
 
 export const areas = {
@@ -11,5 +12,6 @@ export const areas = {
   home,
   points,
   roulette,
+  stores,
   vouchers,
 };

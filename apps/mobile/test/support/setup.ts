@@ -27,6 +27,17 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('View', { ...this.props, testID: 'map' });
+    }
+  }
+  const Marker = (props) => createElement('View', { ...props, testID: 'pin' });
+  return { __esModule: true, default: MapView, Marker };
+});
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {

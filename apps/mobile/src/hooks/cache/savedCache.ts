@@ -7,7 +7,7 @@ import { OWNED } from './cacheKeys';
 import { queryClient } from './queryClient';
 
 /** Raise it when a cached reply changes shape, and phones will start from an empty cache. */
-const CACHE_FORMAT = '1';
+export const CACHE_FORMAT = '1';
 
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -22,7 +22,7 @@ const saving: Parameters<typeof persistQueryClientSubscribe>[0] = {
   buster: CACHE_FORMAT,
   dehydrateOptions: {
     // By default a failed refetch would take the last good data off the disk.
-    shouldDehydrateQuery: (query) => query.state.data !== undefined,
+    shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.savesItself,
     shouldDehydrateMutation: () => false,
     serializeData: firstPageOnly,
   },

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
+import { Notice } from '@/components/atoms/Notice/Notice';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { Loaded } from '@/components/organisms/Loaded/Loaded';
+import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
+import { Button } from '@/components/ui/Button/Button';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useNow } from '@/src/hooks/useNow';
+import { useRefresh } from '@/src/hooks/useRefresh';
+import { useStores } from '@/src/hooks/useStores';
+import type { ScreenProps } from '../routes';
+import { HoursCards } from './HoursCards';
+import { ReserveButton } from './ReserveButton';
+import { StoreSummary } from './StoreSummary';
+
+export function StoreDetailScreen({ route }: ScreenProps<'StoreDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const refresh = useRefresh();
+  const now = useNow();
+  const { data, isFetching, isError, isPaused, refetch } = useStores();
+  const store = data?.stores.find(({ id }) => id === route.params.id);
+
+  if (data && store) {
+    return (
+      <ScreenFrame {...refresh} footer={<ReserveButton store={store} />}>
+        {!isOnline && <OfflineBanner />}
+        <StoreSummary store={store} holidays={data.holidays} now={now} />
+        {store.note && <Notice message={store.note} />}
+        <HoursCards store={store} holidays={data.holidays} now={now} />
+      </ScreenFrame>
+    );
+  }
+
+  // A link may name a branch that is newer than the saved list, so only a fresh list can say it is gone.
+  const freshData = isFetching || isError || isPaused ? undefined : data;
+  return (
+    <ScreenFrame {...refresh}>
+      <Loaded query={{ data: freshData, isError, isPaused, refetch }}>
+        {() => (
+          <EmptyState message={t('stores.gone')}>
+            <Button
+              variant="outline"
+              label={t('stores.showAll')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Stores' }, { pop: true })}
+            />
+          </EmptyState>
+        )}
+      </Loaded>
+    </ScreenFrame>
+  );
+}
