@@ -13,15 +13,15 @@ function rowOf(record: StoreRecord): CsvCell[] {
 
 async function* storeRows(db: Db): AsyncGenerator<CsvCell[][]> {
   for (let after: string | undefined = ''; after !== undefined;) {
-    const records: StoreRecord[] = await db
+    const records: (StoreRecord & { closedDownAt: string | null })[] = await db
       .selectFrom('stores')
-      .select(RECORD_COLUMNS)
-      .where('closedDownAt', 'is', null)
+      .select([...RECORD_COLUMNS, 'closedDownAt'])
       .where('code', '>', after)
       .orderBy('code')
       .limit(BATCH_ROWS)
       .execute();
-    yield records.map(rowOf);
+    // Filtered here: on a table just imported, a filter in SQL makes the planner sort the rest for every batch.
+    yield records.filter(({ closedDownAt }) => !closedDownAt).map(rowOf);
     after = records.at(-1)?.code;
   }
 }

@@ -40,7 +40,7 @@ interface ReadRow {
   refused: StoreField[];
 }
 
-export const BATCH_ROWS = 200;
+const BATCH_ROWS = 50;
 
 const NO_FIELDS = storeFields.partial().parse({});
 const withoutLeadingZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
@@ -137,13 +137,13 @@ export async function readRows(sheet: StoreSheet): Promise<ReadRow[]> {
   return rows;
 }
 
-/** Works out what each good row would do. Each bad one adds to the sheet's errors. */
-export async function planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): Promise<PlannedRow[]> {
+/** Works out, a batch at a time, what each good row would do. Each bad one adds to the sheet's errors. */
+export async function* planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): AsyncGenerator<PlannedRow[]> {
   const lookalikeOf = await lookalikeFinder(db, rows);
   const missing = NEEDED_FIELDS.filter((field) => sheet.rows[0]?.cells[field] === undefined);
 
-  const plan: PlannedRow[] = [];
   for (const batch of batchesOf(rows, BATCH_ROWS)) {
+    const plan: PlannedRow[] = [];
     const stores = await storedByCode(db, batch);
     await forEachInSlices(batch, (read) => {
       const { code } = read.fields;
@@ -163,6 +163,6 @@ export async function planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): Pr
         if (planned) plan.push(planned);
       }
     });
+    yield plan;
   }
-  return plan;
 }

@@ -133,6 +133,14 @@ it('exports a file that imports back unchanged, and that rebuilds the same branc
   expect(await stores()).toEqual(before.map((store) => ({ ...store, id: expect.any(String) })));
 });
 
+it('keeps none of a long file whose last row is bad', async () => {
+  const rows = Array.from({ length: 300 }, (_, index) => `S${index},店,大阪市北区1,34.7,135.5`);
+  const reply = await upload(
+    ['code,name,address,lat,lng', ...rows, 'X,店,大阪市北区1,135.5,34.7'].join('\n'),
+  );
+  expect([reply.body.errors[0].row, await stores()]).toEqual([302, []]);
+});
+
 it('adds each branch once when a file is sent several times at once', async () => {
   const rows = Array.from({ length: 450 }, (_, index) => `S${index},店,大阪市北区1,34.7,135.5`);
   const replies = await atOnce(3, () => upload(['code,name,address,lat,lng', ...rows].join('\n')));
