@@ -21,7 +21,7 @@ export const importQuery = z.object({
   dryRun: z.enum(['true', 'false']).optional().describe('`true` checks and counts, and changes nothing'),
 });
 
-export const sheetError = z.object({
+const sheetError = z.object({
   row: z.number().nullable().describe('As a spreadsheet numbers it; null for the file as a whole'),
   column: z.string().nullable().describe("The column's English name, such as `hours`"),
   heading: z.string().nullable().describe("The column's heading in the file"),

@@ -10,7 +10,7 @@ export const hoursRange = z.object({
 
 const weekday = z.number().describe('0 is Sunday');
 
-export const specialDate = z.object({
+const specialDate = z.object({
   date: z.string().meta({ format: 'date' }),
   hours: z.array(hoursRange).describe('Empty when the branch is closed that day'),
 });

@@ -41,6 +41,29 @@ export const storeFields = z.object({
 export type StoreFields = z.output<typeof storeFields>;
 export type StoreField = keyof StoreFields;
 
+type StoredFields = Omit<StoreFields, 'hours' | 'closed'> & Record<'hoursText' | 'closedText', string | null>;
+
+/** A stored branch as its form or its row of a sheet holds it. */
+export function fieldsOf(store: StoredFields): StoreFields {
+  const { code, name, kana, prefecture, address, lat, lng, phone, notice, reservationUrl, bookingSeats } =
+    store;
+  const written = { hours: store.hoursText, closed: store.closedText };
+  return {
+    code,
+    name,
+    kana,
+    prefecture,
+    address,
+    lat,
+    lng,
+    phone,
+    ...written,
+    notice,
+    reservationUrl,
+    bookingSeats,
+  };
+}
+
 export interface StoreProblem extends Record<Language, string> {
   field: StoreField;
 }

@@ -6,7 +6,7 @@ import { importQuery, importReply, sheetUpload } from '../sheets';
 import { regularHours, store } from '../stores';
 import { dayHoursText, storeFields, storeInput } from './store-input';
 
-export const officeStore = store.extend({
+const officeStore = store.extend({
   closedDown: z.boolean(),
   hoursText: z.string().nullable().describe('The hours as head office wrote them'),
   closedText: z.string().nullable(),
@@ -133,7 +133,7 @@ export const removeSpecialSpan = defineCall({
   refusals: ['NOT_FOUND'],
 });
 
-export const previewRow = z.object({
+const previewRow = z.object({
   row: z.number(),
   code: z.string(),
   name: z.string(),
@@ -146,7 +146,7 @@ export const previewRow = z.object({
 });
 export type PreviewRow = z.output<typeof previewRow>;
 
-export const storeImportReply = importReply.extend({
+const storeImportReply = importReply.extend({
   preview: z
     .object({
       rows: z.array(previewRow),

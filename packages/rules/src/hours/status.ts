@@ -19,8 +19,8 @@ export type OpenStatus =
       opensAt: number | null;
     };
 
-export const CLOSING_SOON_MS = HOUR_MS;
-export const CLOSING_HORIZON_MS = 7 * DAY_MS;
+const CLOSING_SOON_MS = HOUR_MS;
+const CLOSING_HORIZON_MS = 7 * DAY_MS;
 const OPENING_HORIZON_DAYS = 366;
 
 /** Of the spans that cover the instant, the one that closes last. No range outlasts the next day. */

@@ -1,7 +1,8 @@
 import type { Readable } from 'node:stream';
+import { fieldsOf } from '@loyalty/contract/office/store-input';
 import type { Db } from '../../platform/database/schema';
 import { type CsvCell, csvStream, keptAsText } from '../../platform/sheets/csv';
-import { fieldsOf, RECORD_COLUMNS, type StoreRecord } from './records';
+import { RECORD_COLUMNS, type StoreRecord } from './records';
 import { STORE_COLUMNS, STORE_FIELDS } from './sheet-columns';
 
 const BATCH_ROWS = 200;

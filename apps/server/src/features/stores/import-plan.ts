@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  fieldsOf,
   type StoreField,
   storeFields,
   type StoreFields,
@@ -12,14 +13,7 @@ import type { Db } from '../../platform/database/schema';
 import type { Wording } from '../../platform/sheets/errors';
 import { missingColumn, type Sheet, type SheetRow } from '../../platform/sheets/read';
 import { batchesOf, forEachInSlices } from '../../platform/sheets/slices';
-import {
-  changesBetween,
-  type FieldChange,
-  fieldsOf,
-  RECORD_COLUMNS,
-  recordOf,
-  type StoreRecord,
-} from './records';
+import { changesBetween, type FieldChange, RECORD_COLUMNS, recordOf, type StoreRecord } from './records';
 import { NEEDED_FIELDS, readCell, STORE_COLUMNS, STORE_FIELDS } from './sheet-columns';
 
 export interface PlannedRow {

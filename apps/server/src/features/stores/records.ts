@@ -1,5 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { StoreField, StoreFields, Understood } from '@loyalty/contract/office/store-input';
+import {
+  fieldsOf,
+  type StoreField,
+  type StoreFields,
+  type Understood,
+} from '@loyalty/contract/office/store-input';
 import { type Selectable, sql } from 'kysely';
 import { type Author, type Change, makeChange } from '../../platform/changes';
 import type { Context } from '../../platform/context';
@@ -41,26 +46,6 @@ export function recordOf(
     notice,
     regularHours,
     note,
-  };
-}
-
-export function fieldsOf(record: StoreRecord): StoreFields {
-  const { code, name, kana, prefecture, address, lat, lng, phone, notice, reservationUrl, bookingSeats } =
-    record;
-  const written = { hours: record.hoursText, closed: record.closedText };
-  return {
-    code,
-    name,
-    kana,
-    prefecture,
-    address,
-    lat,
-    lng,
-    phone,
-    ...written,
-    notice,
-    reservationUrl,
-    bookingSeats,
   };
 }
 

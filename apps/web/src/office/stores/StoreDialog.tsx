@@ -1,4 +1,9 @@
-import { type StoreField, type StoreFields, understandStore } from '@loyalty/contract/office/store-input';
+import {
+  fieldsOf,
+  type StoreField,
+  type StoreFields,
+  understandStore,
+} from '@loyalty/contract/office/store-input';
 import { addStore, editStore, type OfficeStore } from '@loyalty/contract/office/stores';
 import { explainHoursProblem } from '@loyalty/rules/hours/problems';
 import { readHours } from '@loyalty/rules/hours/read';
@@ -21,26 +26,11 @@ interface Props {
   onSaved: (store: OfficeStore) => void;
 }
 
-function defaultsOf(store: OfficeStore): StoreFields {
-  const { code, name, kana, address, lat, lng, phone, notice, reservationUrl, bookingSeats } = store;
-  // Left to follow the address where it can, so that a move needs one edit.
-  const prefecture = prefectureOfAddress(address) ? null : store.prefecture;
-  const written = { hours: store.hoursText, closed: store.closedText };
-  return {
-    code,
-    name,
-    kana,
-    prefecture,
-    address,
-    lat,
-    lng,
-    phone,
-    ...written,
-    notice,
-    reservationUrl,
-    bookingSeats,
-  };
-}
+// The prefecture is left to follow the address where it can, so that a move needs one edit.
+const defaultsOf = (store: OfficeStore): StoreFields => ({
+  ...fieldsOf(store),
+  prefecture: prefectureOfAddress(store.address) ? null : store.prefecture,
+});
 
 /** Follows the typing, so that a misreading is seen before it is saved. */
 function Understood({ hours, closed }: Partial<StoreFields>): ReactNode {
