@@ -47,7 +47,7 @@ export function BookingForm({ store, days }: { store: BookingBranch; days: Booki
     extras: () => ({ key }),
     refusalFields: { ALREADY_BOOKED: 'phone' },
     onRefused: ({ body }) => body.code === 'SLOT_UNAVAILABLE' && showTimes(),
-    onDone: ({ manageUrl }) => navigate(`${new URL(manageUrl, location.href).pathname}?lang=${language}`),
+    onDone: ({ manageToken }) => navigate(`/book/${store.code}/${manageToken}?lang=${language}`),
   });
   const [party, startsAt] = useWatch({ control: form.control, name: ['party', 'startsAt'] });
   const slots = useCall(
@@ -79,7 +79,7 @@ export function BookingForm({ store, days }: { store: BookingBranch; days: Booki
         inert={slots.isPlaceholderData}
         className="scroll-my-8 [&[inert]]:opacity-50"
       >
-        <Step title={words('time')} icon={Clock} aside={t('japanTime')}>
+        <Step title={words('time')} icon={Clock} aside={t('holdTime')}>
           <Loaded query={slots} skeletonRows={3}>
             {({ items, full }) => (
               <TimePicker
@@ -133,6 +133,7 @@ export function BookingForm({ store, days }: { store: BookingBranch; days: Booki
         <p className="rounded-button bg-tile p-3 text-center text-sm font-semibold">
           {startsAt ? formatVisit({ date, startsAt }, language) : t('pickTime')} ·{' '}
           {words('people', { count: party })}
+          {slots.data?.full.includes(startsAt) && <span className="text-red-ink"> · {words('full')}</span>}
         </p>
         <ErrorNotice error={form.failure} />
         <Button type="submit" busy={form.formState.isSubmitting}>

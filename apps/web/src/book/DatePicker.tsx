@@ -31,9 +31,9 @@ export function DatePicker({ days, value, onChange }: Props): ReactNode {
 
   return (
     <Step title={words('date')} icon={CalendarDays} aside={format.date(value)}>
-      <div className="grid grid-cols-7 gap-y-1 text-center max-[379px]:-mx-[10px]">
+      <div className="grid grid-cols-7 whitespace-nowrap text-center max-[379px]:-mx-[10px]">
         {WEEKDAYS.map((weekday) => (
-          <span key={weekday} aria-hidden className={`overflow-hidden py-1 text-xs ${inkOf(weekday)}`}>
+          <span key={weekday} aria-hidden className={`py-1 text-[min(0.75rem,5vw)] ${inkOf(weekday)}`}>
             {formatWeekday(weekday, language)}
           </span>
         ))}
@@ -43,7 +43,7 @@ export function DatePicker({ days, value, onChange }: Props): ReactNode {
           const look =
             state === 'open'
               ? `font-medium hover:bg-tile active:bg-accent-tint ${inkOf(day.day(), isHoliday)}`
-              : 'text-quiet';
+              : 'bg-tile bg-clip-padding text-quiet';
           return (
             <button
               key={date}
@@ -52,16 +52,18 @@ export function DatePicker({ days, value, onChange }: Props): ReactNode {
               aria-pressed={date === value}
               aria-label={state === 'open' ? format.day(date) : `${format.day(date)} ${t(state)}`}
               style={{ gridColumnStart: weekdayOf(date) + 1 }}
-              className={`flex min-h-touch min-w-0 flex-col items-center justify-center rounded-button border border-transparent text-sm leading-tight aria-pressed:border-accent aria-pressed:bg-accent-tint aria-pressed:font-semibold aria-pressed:text-accent ${look}`}
+              className={`relative min-h-12 min-w-0 rounded-button border border-transparent text-sm leading-tight aria-pressed:border-accent aria-pressed:bg-accent-tint aria-pressed:font-semibold aria-pressed:text-accent ${look}`}
               onClick={() => onChange(date)}
             >
               {startsMonth && (
-                <span className="text-[0.625rem] leading-none">
+                <span className="absolute inset-x-0 top-0.5 text-[0.625rem] leading-none">
                   {day.format(language === 'ja' ? 'M月' : 'MMM')}
                 </span>
               )}
               {day.date()}
-              <span className="text-[0.625rem] leading-none">{marks[state]}</span>
+              <span className="absolute inset-x-0 bottom-0.5 text-[0.625rem] leading-none">
+                {marks[state]}
+              </span>
             </button>
           );
         })}

@@ -32,8 +32,10 @@ function Booking({ reservation, token }: { reservation: Reservation; token: stri
   const [isCancelling, setCancelling] = useState(false);
   const cancel = useAction(cancelReservation, { showsError: true, onDone: () => setCancelling(false) });
   const { store, state, party, name, phone, request } = reservation;
+  // What is said of a time after midnight goes on a line of its own.
+  const visit = formatVisit(reservation, language).replace(/（| \(/, '\n$&');
 
-  useEffect(() => remember(reservation, location.pathname), [reservation]);
+  useEffect(() => remember(reservation, token), [reservation, token]);
 
   async function copyLink(): Promise<void> {
     try {
@@ -49,7 +51,7 @@ function Booking({ reservation, token }: { reservation: Reservation; token: stri
       <Slip reservation={reservation} />
       <Details
         rows={[
-          [words('when'), formatVisit(reservation, language)],
+          [words('when'), visit],
           [words('party'), words('people', { count: party })],
           [t('branch'), store.name],
           [t('address'), store.address],
@@ -83,7 +85,7 @@ function Booking({ reservation, token }: { reservation: Reservation; token: stri
           </>
         )}
         <Link
-          href={`/book/${encodeURIComponent(store.code)}?lang=${language}`}
+          href={`/book/${store.code}?lang=${language}`}
           className={buttonClass(state === 'booked' ? 'plain' : 'solid')}
         >
           {t('bookAgain')}

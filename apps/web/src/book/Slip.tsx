@@ -26,7 +26,7 @@ export function Slip({ reservation: { state, number } }: { reservation: Reservat
   return (
     <div className={`rounded-card text-center ${TONE_CLASSES[tone]}`}>
       <div className="flex flex-col items-center gap-2 p-4">
-        <Icon size={44} strokeWidth={2.5} className="rounded-full bg-surface p-2.5" />
+        <Icon size={44} strokeWidth={2.5} className="rounded-full bg-surface p-[10px]" />
         <h2 ref={heading} tabIndex={-1} className="text-lg font-bold">
           {t(state)}
         </h2>
@@ -34,7 +34,7 @@ export function Slip({ reservation: { state, number } }: { reservation: Reservat
       <p className="border-t-2 border-dashed border-surface p-3 text-xs">
         {words('number')}
         <span
-          className={`block text-3xl font-bold tracking-widest tabular-nums ${state === 'cancelled' ? 'line-through' : ''}`}
+          className={`block text-[min(1.875rem,12vw)] leading-tight font-bold tracking-widest tabular-nums ${state === 'cancelled' ? 'line-through' : ''}`}
         >
           {number}
         </span>

@@ -2,7 +2,7 @@ import { addDays, type JstDate, toIso, toMs } from '@loyalty/rules/jst';
 import { nearestTimes } from '@loyalty/rules/reservations/seats';
 import { isAfterMidnight } from '@loyalty/rules/reservations/wording';
 import { Moon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useFormat } from '@/lib/useFormat';
 import { useBookingText } from '@/locales/booking';
 import { useReservationText } from '@/locales/reservations';
@@ -26,6 +26,10 @@ export function TimePicker({ date, party, free, full, wanted, onChange }: Props)
   const t = useBookingText();
   const words = useReservationText();
   const format = useFormat();
+  const suggestions = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    suggestions.current?.scrollIntoView({ block: 'nearest' });
+  }, [wanted]);
   if (free.length === 0) return <Notice tone="amber">{t('dayFull', { count: party })}</Notice>;
 
   const times = [...free, ...full].sort();
@@ -58,12 +62,14 @@ export function TimePicker({ date, party, free, full, wanted, onChange }: Props)
         </>
       )}
       {wanted && !free.includes(wanted) && (
-        <Notice tone="amber">
-          {t('timeFull', { time: format.time(wanted) })}
-          <div className={`mt-2 ${GRID}`}>
-            {nearestTimes(free.map(toMs), toMs(wanted), SUGGESTIONS).map(toIso).map(chip)}
-          </div>
-        </Notice>
+        <div ref={suggestions} className="scroll-mb-4">
+          <Notice tone="amber">
+            {t(full.includes(wanted) ? 'timeFull' : 'timeGone', { time: format.time(wanted) })}
+            <div className={`mt-2 ${GRID}`}>
+              {nearestTimes(free.map(toMs), toMs(wanted), SUGGESTIONS).map(toIso).map(chip)}
+            </div>
+          </Notice>
+        </div>
       )}
     </>
   );

@@ -1,12 +1,13 @@
 import type { Language } from '@loyalty/rules/format';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { storage } from './storage';
 
 const STORAGE_KEY = 'language';
 
 function firstLanguage(): Language {
   const asked = new URLSearchParams(location.search).get('lang');
-  return (asked ?? localStorage.getItem(STORAGE_KEY) ?? navigator.language).startsWith('ja') ? 'ja' : 'en';
+  return (asked ?? storage.read(STORAGE_KEY) ?? navigator.language).startsWith('ja') ? 'ja' : 'en';
 }
 
 i18next.on('languageChanged', (language) => (document.documentElement.lang = language));
@@ -21,7 +22,7 @@ void i18next.use(initReactI18next).init({
 });
 
 export function chooseLanguage(language: Language): void {
-  localStorage.setItem(STORAGE_KEY, language);
+  storage.write(STORAGE_KEY, language);
   void i18next.changeLanguage(language);
 }
 

@@ -18,10 +18,13 @@ export const useBookingText = defineText('booking', {
   closedMark: { ja: '休', en: 'Off' },
   closed: { ja: '休業', en: 'Closed' },
   unavailable: { ja: '受付なし', en: 'Not bookable online' },
-  calendarKey: { ja: '休：休業日　－：ネット予約の受付なし', en: 'Off: closed · –: not bookable online' },
-  japanTime: { ja: 'お席は2時間制です', en: 'Japan time · tables are held for 2 hours' },
+  calendarKey: {
+    ja: '休：休業日　－：ネット予約の受付なし',
+    en: 'Grey days are closed (Off) or not bookable online (–).',
+  },
+  holdTime: { ja: 'お席は2時間制です', en: 'Japan time · tables are held for 2 hours' },
   afterMidnight: {
-    ja: '{{night}}の深夜（日付は{{morning}}）',
+    ja: '{{night}}の深夜 · 日付は{{morning}}',
     en: 'Night of {{night}} (early on {{morning}})',
   },
   dayFull: {
@@ -32,6 +35,10 @@ export const useBookingText = defineText('booking', {
     ja: '{{time}}は満席です。近い時間はこちらです。',
     en: '{{time}} is full. The nearest free times:',
   },
+  timeGone: {
+    ja: '{{time}}は受付を終了しました。近い時間はこちらです。',
+    en: '{{time}} can no longer be booked. The nearest free times:',
+  },
   pickTime: { ja: '時間をお選びください', en: 'Choose a time' },
   email: { ja: 'メールアドレス', en: 'Email' },
   emailHint: { ja: '予約確認メールをお送りします', en: 'We will send the confirmation here' },
@@ -41,7 +48,7 @@ export const useBookingText = defineText('booking', {
     en: 'Your name and contact details are used only for this booking, and erased {{days}} days after the visit.',
   },
   book: { ja: 'この内容で予約する', en: 'Book this table' },
-  comingBookings: { ja: 'ご予約中', en: 'Your coming bookings' },
+  comingBooking: { ja: 'ご予約中', en: 'Your coming booking' },
 
   yourBooking: { ja: 'ご予約内容', en: 'Your booking' },
   booked: { ja: 'ご予約を承りました', en: 'Your table is booked' },
@@ -56,7 +63,7 @@ export const useBookingText = defineText('booking', {
   address: { ja: '住所', en: 'Address' },
   addToCalendar: { ja: 'カレンダーに追加', en: 'Add to calendar' },
   keepLink: {
-    ja: 'このページのリンクから、いつでも確認・キャンセルができます。このブラウザにも保存しました。',
+    ja: 'このページのリンクから、確認・キャンセルができます。このブラウザにも保存しました。',
     en: 'This page’s link shows and cancels the booking. This browser remembers it too.',
   },
   copyLink: { ja: 'リンクをコピー', en: 'Copy link' },

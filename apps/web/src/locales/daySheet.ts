@@ -20,7 +20,7 @@ export const useDaySheetText = defineText('daySheet', {
   hours: { ja: '営業時間', en: 'Hours' },
   dayOff: { ja: '休業', en: 'Closed' },
   none: { ja: 'この日の予約はありません', en: 'No bookings for this day' },
-  nextMorning: { ja: '翌{{time}}', en: '{{time}} (+1)' },
+  nextMorning: { ja: '翌{{time}}', en: '{{time}}⁺¹' },
   online: { ja: 'ネット', en: 'online' },
   phone: { ja: '電話', en: 'by phone' },
   erased: { ja: '（消去済み）', en: '(erased)' },

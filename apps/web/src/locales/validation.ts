@@ -45,13 +45,18 @@ export function describeIssue(issue: z.core.$ZodRawIssue): Key | `${Key}:${strin
 }
 
 /** `ownRule` words a failure of a rule that the contract wrote itself, whose message is only in English. */
-export function useFieldErrorText(): (error: FieldError | undefined, ownRule?: string) => string | undefined {
+export function useFieldErrorText(): (
+  error: FieldError | undefined,
+  ownRule?: string,
+  isChoice?: boolean,
+) => string | undefined {
   const t = useValidationText();
   const errorText = useErrorText();
-  return (error, ownRule) => {
+  return (error, ownRule, isChoice) => {
     if (!error) return undefined;
     if (error.type === REFUSED) return errorText(error.message);
     const [key = '', limit = ''] = (error.message ?? '').split(':');
+    if (isChoice && key === 'required') return t('choose');
     return key in wording && key !== 'invalid' ? t(key as Key, { limit }) : (ownRule ?? t('invalid'));
   };
 }

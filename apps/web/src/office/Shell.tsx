@@ -33,7 +33,7 @@ export function Shell(): ReactNode {
           <SideMenu pages={allowed} onChoose={closeMenu} />
         </Dialog>
       )}
-      <main className="min-w-0 flex-1 p-4 sm:p-6 lg:p-8 print:!p-0">
+      <main className="min-w-0 flex-1 p-4 sm:p-6 lg:p-8 print:!p-0.5">
         <Switch>
           {allowed.map(({ path, component: Content }) => (
             <Route key={path} path={`${path}/*?`}>

@@ -41,7 +41,7 @@ export function SideMenu({ pages, onChoose }: { pages: ConsolePage[]; onChoose?:
       <div className="border-t pt-3">
         <p className="px-3 text-sm font-medium">{user.storeName ?? t('headOffice')}</p>
         <p className="mb-1 px-3 text-xs text-quiet">{user.email}</p>
-        <div className="flex flex-wrap justify-between *:!px-3">
+        <div className="flex flex-wrap justify-between px-1 *:!px-2">
           <LanguageSwitch />
           <Button variant="plain" icon={LogOut} onClick={() => replaceToken(null)}>
             {t('signOut')}

@@ -11,7 +11,7 @@ export type ButtonVariant = keyof typeof VARIANTS;
 
 /** For a link that looks like a button. */
 export const buttonClass = (variant: ButtonVariant): string =>
-  `inline-flex min-h-touch min-w-touch items-center justify-center gap-2 rounded-button border px-3.5 py-1 text-sm font-semibold transition active:scale-[0.97] disabled:pointer-events-none ${VARIANTS[variant]}`;
+  `inline-flex min-h-touch min-w-touch items-center justify-center gap-2 rounded-button border px-3.5 py-1 text-center text-sm font-semibold transition active:scale-[0.97] disabled:pointer-events-none ${VARIANTS[variant]}`;
 
 interface Props extends ComponentProps<'button'> {
   variant?: ButtonVariant;

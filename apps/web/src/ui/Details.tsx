@@ -11,9 +11,9 @@ export function Details({
       {rows
         .filter(([, value]) => value || value === 0)
         .map(([label, value]) => (
-          <div key={label} className="flex items-baseline justify-between gap-4 py-2.5">
-            <dt className="max-w-[50%] shrink-0 text-quiet">{label}</dt>
-            <dd className="min-w-0 whitespace-pre-line text-right font-semibold">{value}</dd>
+          <div key={label} className="flex flex-wrap items-baseline gap-x-4 py-2.5">
+            <dt className="text-quiet">{label}</dt>
+            <dd className="min-w-0 grow basis-36 whitespace-pre-line text-right font-semibold">{value}</dd>
           </div>
         ))}
     </dl>

@@ -18,13 +18,14 @@ export interface BoundProps<V extends FieldValues> extends FieldLook {
 
 export function useBoundField<V extends FieldValues>(
   props: BoundProps<V>,
+  { isChoice = false } = {},
 ): {
   field: ControllerRenderProps<V>;
   look: FieldLook & { error?: string };
 } {
   const { form, name, invalid, label, hint, optional } = props;
   const { field, fieldState } = useController({ control: form.control, name });
-  const error = useFieldErrorText()(fieldState.error, invalid);
+  const error = useFieldErrorText()(fieldState.error, invalid, isChoice);
   return { field, look: { label, hint, optional, error } };
 }
 

@@ -151,6 +151,6 @@ test('a full time is offered the nearest free ones, in order', () => {
 
 test('a time after midnight names its night and its morning', () => {
   const visit = { date: FRIDAY, startsAt: '2027-01-09T00:30:00+09:00' };
-  expect(formatVisit(visit, 'ja')).toBe('1月8日(金)の深夜（1月9日(土) 00:30）');
-  expect(formatVisit(visit, 'en')).toBe('Night of Fri, Jan 8 (00:30 on Sat, Jan 9)');
+  expect(formatVisit(visit, 'ja')).toBe('1月8日(金)の深夜 00:30（日付は1月9日(土)）');
+  expect(formatVisit(visit, 'en')).toBe('Night of Fri, Jan 8 at 00:30 (early on Sat, Jan 9)');
 });

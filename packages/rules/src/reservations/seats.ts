@@ -14,8 +14,8 @@ export function freeSeats(seats: number, holds: readonly Hold[], startsAt: numbe
       0,
     );
   // The room is fullest as this party arrives or as a later one does.
-  const arrivals = new Set(overlapping.map((hold) => Math.max(hold.startsAt, startsAt)));
-  return seats - Math.max(0, ...[...arrivals].map(takenAt));
+  const laterArrivals = overlapping.map((hold) => hold.startsAt).filter((time) => time > startsAt);
+  return seats - Math.max(takenAt(startsAt), ...[...new Set(laterArrivals)].map(takenAt));
 }
 
 /** Up to `count` of the free times nearest to a full one, earliest first. */

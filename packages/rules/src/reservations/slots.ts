@@ -8,11 +8,13 @@ export interface Calendar {
   holidays: Holidays;
 }
 
-/** When parties may arrive in each of a date's ranges. Both ends are inclusive. */
-export function seatingsOn(
-  { schedule, holidays }: Calendar,
-  date: JstDate,
-): { first: number; last: number }[] {
+/** When parties may arrive during one range of hours. Both ends are inclusive. */
+export interface Seating {
+  first: number;
+  last: number;
+}
+
+export function seatingsOn({ schedule, holidays }: Calendar, date: JstDate): Seating[] {
   const spans = spansOn(schedule, holidays, date);
   const following = [...spans, ...spansOn(schedule, holidays, addDays(date, 1))];
   return spans.map(({ opensAt, closesAt, lastOrderAt }) => {

@@ -1,6 +1,7 @@
+import { dayNumberAt } from '../hours/day';
 import { HOLD_MS } from './limits';
 import { freeSeats, type Hold } from './seats';
-import { type Calendar, datesReaching, seatingsOn } from './slots';
+import { type Calendar, datesReaching, type Seating, seatingsOn } from './slots';
 
 export const STRANDED_REASONS = ['closedDown', 'bookingOff', 'hours', 'seats'] as const;
 export type StrandedReason = (typeof STRANDED_REASONS)[number];
@@ -11,10 +12,15 @@ export interface Terms extends Calendar {
 }
 
 /** A time off the half-hour grid still fits: opening at 17:15 in place of 17:00 does not strand 19:00. */
-const isSeating = (calendar: Calendar, time: number): boolean =>
-  datesReaching(time).some((date) =>
-    seatingsOn(calendar, date).some(({ first, last }) => first <= time && time <= last),
-  );
+function seatingCheck(calendar: Calendar): (time: number) => boolean {
+  const byDay = new Map<number, Seating[]>();
+  return (time) => {
+    const day = dayNumberAt(time);
+    const seatings = byDay.get(day) ?? datesReaching(time).flatMap((date) => seatingsOn(calendar, date));
+    byDay.set(day, seatings);
+    return seatings.some(({ first, last }) => first <= time && time <= last);
+  };
+}
 
 /**
  * The coming holds that a branch's present terms no longer fit, and why. `holds` are in the order they
@@ -32,13 +38,12 @@ export function findStranded<H extends Hold>(
     if (!seated.has(block)) seated.set(block, []);
     return seated.get(block)!;
   };
-  const fitsHours = new Map<number, boolean>();
+  const isSeating = seatingCheck(terms);
 
   function reasonFor({ startsAt, party }: Hold): StrandedReason | null {
     if (terms.closedDown) return 'closedDown';
     if (terms.seats === null) return 'bookingOff';
-    if (!fitsHours.has(startsAt)) fitsHours.set(startsAt, isSeating(terms, startsAt));
-    if (!fitsHours.get(startsAt)) return 'hours';
+    if (!isSeating(startsAt)) return 'hours';
     const neighbours = seatedNear(startsAt, -1).concat(seatedNear(startsAt, 0), seatedNear(startsAt, 1));
     return freeSeats(terms.seats, neighbours, startsAt) < party ? 'seats' : null;
   }

@@ -13,7 +13,9 @@ export function formatVisit(
   const time = formatTime(startsAt);
   if (!isAfterMidnight(date, startsAt)) return language === 'ja' ? `${day} ${time}` : `${day} at ${time}`;
   const morning = formatDay(startsAt, language);
-  return language === 'ja' ? `${day}の深夜（${morning} ${time}）` : `Night of ${day} (${time} on ${morning})`;
+  return language === 'ja'
+    ? `${day}の深夜 ${time}（日付は${morning}）`
+    : `Night of ${day} at ${time} (early on ${morning})`;
 }
 
 /** One spelling for each number, so that +81 90… and 090… are the same diner. */

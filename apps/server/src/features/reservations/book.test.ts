@@ -184,7 +184,7 @@ test('the calendar file holds the two hours and names the night', async () => {
   expect(file.headers.get('content-type')).toContain('text/calendar');
   expect(unfolded).toContain('DTSTART:20270108T153000Z\r\nDTEND:20270108T173000Z');
   expect(unfolded).toContain('見本\\,本店\\;');
-  expect(unfolded).toContain('Night of Fri\\, Jan 8 (00:30 on Sat\\, Jan 9)');
+  expect(unfolded).toContain('Night of Fri\\, Jan 8 at 00:30 (early on Sat\\, Jan 9)');
 });
 
 test('who booked is erased 30 days after the visit', async () => {

@@ -5,6 +5,8 @@ import { HOLD_MS } from '@loyalty/rules/reservations/limits';
 import { formatVisit } from '@loyalty/rules/reservations/wording';
 import ical, { ICalEventStatus } from 'ical-generator';
 import type { Context } from '../../platform/context';
+import { deliverMail, spendMail } from '../../platform/mail/mail';
+import { Refusal } from '../../platform/refusal';
 import { manageUrl } from './manage';
 
 const WORDS = {
@@ -51,17 +53,29 @@ function describe(context: Context, reservation: Reservation, language: Language
     .join('\n');
 }
 
-export function confirmationMail(
+/** The table is booked whatever becomes of the mail, so neither a full quota nor a slow SMTP server holds up the reply. */
+export async function mailConfirmation(
   context: Context,
+  to: string,
   reservation: Reservation,
   language: Language,
-): { subject: string; text: string } {
+  now: number,
+): Promise<void> {
+  try {
+    await spendMail(context, 'booking', to, now);
+  } catch (error) {
+    if (error instanceof Refusal) return;
+    throw error;
+  }
   const { subject, notYou } = WORDS[language];
   const chain = context.settings.CHAIN_NAME;
-  return {
+  const content = calendarFile(context, reservation, language, now);
+  void deliverMail(context, {
+    to,
     subject: `[${chain}] ${subject}`,
     text: `${subject}\n\n${describe(context, reservation, language)}\n\n${notYou}\n${chain}\n`,
-  };
+    attachments: [{ filename: 'booking.ics', contentType: 'text/calendar', content }],
+  });
 }
 
 export function calendarFile(

@@ -29,8 +29,8 @@ beforeEach(() => void server.setTime('2027-01-06T12:00:00+09:00'));
 const branch = () => addTestStore(server, { hours: '17:00-26:00', bookingSeats: 10 });
 const book = async (id: string, when: string, fields = {}) =>
   (await server.ok(createReservation, { params: { id }, body: diner(when, fields) })).reservation;
-const sheet = (id: string, date?: string) =>
-  server.ok(getDaySheet, { token, params: { id }, query: { date } });
+const sheet = async (id: string, date?: string) =>
+  server.ok(getDaySheet, { token: await server.officeToken(), params: { id }, query: { date } });
 const mark = (id: string, state: string) =>
   server.call(markReservation, { token, params: { id }, body: { state } });
 const stranded = async (storeId: string) =>

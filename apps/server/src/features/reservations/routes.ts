@@ -22,7 +22,7 @@ import { found } from '../../platform/refusal';
 import { branchInScope } from '../../platform/sessions';
 import { findStore } from '../stores/load';
 import { bookTable } from './book';
-import { calendarFile } from './confirmation';
+import { calendarFile, mailConfirmation } from './confirmation';
 import { markBooking, readDaySheet, setStop } from './day-sheet';
 import { eraseDiners } from './erasure';
 import { cancelByLink, manageToken, manageUrl, openByLink, toReservation } from './manage';
@@ -43,7 +43,7 @@ function dinerRoutes(api: Api, context: Context): void {
   api.on(
     createReservation,
     async ({ params, body: { language, ...body }, key, now }) => {
-      const { booking, store } = await bookTable(context, {
+      const { booking, store, isReplay } = await bookTable(context, {
         storeId: params.id,
         channel: 'online',
         body,
@@ -51,6 +51,7 @@ function dinerRoutes(api: Api, context: Context): void {
         now,
       });
       const reservation = toReservation(booking, store, now);
+      if (body.email && !isReplay) await mailConfirmation(context, body.email, reservation, language, now);
       return {
         reservation,
         manageUrl: manageUrl(context, reservation),

@@ -19,14 +19,18 @@ interface Stranding {
 
 /** Worked out on each look and never stored, so no way of changing a branch can miss one, and mending it clears them. */
 export async function strandingsAt(db: Db, store: OfficeStore, now: number): Promise<Stranding[]> {
-  const holds = await db
+  // One JSON value, which is several times quicker to read than a month of rows.
+  const { rows } = await db
     .selectFrom('reservations')
-    .select(['id', 'party', 'state', sql<number>`date_part('epoch', starts_at) * 1000`.as('startsAt')])
+    .select(
+      sql<[string, number, number, string][] | null>`json_agg(
+        json_build_array(id, date_part('epoch', starts_at) * 1000, party, state) order by serial)`.as('rows'),
+    )
     .where('storeId', '=', store.id)
     .where('startsAt', '>', toIso(now - HOLD_MS))
     .where('state', 'in', HOLDS_SEATS)
-    .orderBy('serial')
-    .execute();
+    .executeTakeFirstOrThrow();
+  const holds = (rows ?? []).map(([id, startsAt, party, state]) => ({ id, startsAt, party, state }));
   return [...findStranded(termsOf(store), holds, now)]
     .filter(([{ state }]) => state === 'booked')
     .map(([{ id, startsAt }, reason]) => ({ id, startsAt, reason, storeName: store.name }));

@@ -44,7 +44,7 @@ export function NumberField<V extends FieldValues>(
 export function SelectField<V extends FieldValues>(
   props: BoundProps<V> & { options: readonly { value: string | number | null; label: string }[] },
 ): ReactNode {
-  const { field, look } = useBoundField(props);
+  const { field, look } = useBoundField(props, { isChoice: true });
   const { options } = props;
   const chosen = options.findIndex((option) => option.value === field.value);
   return (

@@ -31,7 +31,7 @@ export function MarkButtons({ line }: { line: SheetLine }): ReactNode {
     <div
       role="group"
       aria-label={line.name ?? line.number}
-      className="flex justify-end gap-1.5 whitespace-nowrap"
+      className="flex flex-wrap justify-end gap-1.5 whitespace-nowrap"
     >
       {line.state === 'booked' ? (
         <>

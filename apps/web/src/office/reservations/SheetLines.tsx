@@ -7,7 +7,7 @@ import { Empty } from '@/ui/Loaded';
 import { PhoneLink, useSheetTime } from './cells';
 import { MarkButtons } from './MarkButtons';
 
-const TONES = { booked: 'blue', arrived: 'green', noShow: 'amber', cancelled: 'grey' } as const;
+const TONES = { arrived: 'green', noShow: 'amber', cancelled: 'grey' } as const;
 
 /** A row that wraps, since staff mark arrivals on a phone and a table would scroll its buttons out of sight. */
 function Line({ line }: { line: SheetLine }): ReactNode {
@@ -17,36 +17,33 @@ function Line({ line }: { line: SheetLine }): ReactNode {
   const isOff = line.state === 'cancelled' || line.state === 'noShow';
 
   return (
-    <li className="flex min-h-16 break-inside-avoid flex-wrap items-center gap-x-4 gap-y-1 px-4 py-2.5 print:min-h-0 print:py-1.5">
-      <div className={`flex min-w-0 grow-[99] basis-72 items-start gap-4 ${isOff ? 'text-quiet' : ''}`}>
-        <p className="w-[4.5rem] shrink-0 leading-snug">
-          <span className={`block text-lg font-bold leading-6 tabular-nums ${isOff ? 'line-through' : ''}`}>
+    <li className="flex min-h-16 break-inside-avoid flex-wrap items-center gap-x-4 gap-y-2 px-4 py-3 print:min-h-0 print:py-1.5">
+      <div className={`flex min-w-0 grow-[99] basis-72 items-start gap-3 ${isOff ? 'text-quiet' : ''}`}>
+        <p className="w-20 shrink-0 whitespace-nowrap font-bold tabular-nums">
+          <span className={`block ${isOff ? 'line-through' : ''}`}>
             {sheetTime(line.date, line.startsAt)}
           </span>
           <span className="text-sm font-semibold">{words('people', { count: line.party })}</span>
         </p>
         <div className="min-w-0 flex-1">
-          <p className="font-medium">{line.name ?? t('erased')}</p>
-          <p className="text-xs leading-5 text-quiet">
-            No. {line.number} · {t(line.channel)}
+          <p className="flex flex-wrap items-center gap-x-2 font-medium">
+            <span className="min-w-0">{line.name ?? t('erased')}</span>
+            {line.stranded && <Badge tone="red">{t(`strandedBy_${line.stranded}`)}</Badge>}
+            {line.state !== 'booked' && <Badge tone={TONES[line.state]}>{t(line.state)}</Badge>}
           </p>
-          {line.request && <p className="mt-0.5 whitespace-pre-line text-sm">{line.request}</p>}
+          <p className="flex flex-wrap items-center gap-x-3 text-sm leading-6">
+            <PhoneLink phone={line.phone} />
+            <span className="text-xs text-quiet">
+              No. {line.number} · {t(line.channel)}
+            </span>
+          </p>
+          {line.request && <p className="whitespace-pre-line text-sm">{line.request}</p>}
         </div>
       </div>
-      <div className="flex grow flex-wrap items-center justify-between gap-x-4 text-sm">
-        <PhoneLink phone={line.phone} />
-        <span className="min-w-20 text-right">
-          {line.stranded ? (
-            <Badge tone="red">{t(`strandedBy_${line.stranded}`)}</Badge>
-          ) : (
-            <Badge tone={TONES[line.state]}>{t(line.state)}</Badge>
-          )}
-        </span>
-      </div>
-      <div className="grow basis-64 sm:ml-auto sm:grow-0 print:hidden max-sm:empty:hidden">
+      <div className="grow empty:hidden print:hidden">
         <MarkButtons line={line} />
       </div>
-      <span aria-hidden className="hidden size-5 rounded-sm border border-label print:block" />
+      {!isOff && <span aria-hidden className="hidden size-5 rounded-sm border border-label print:block" />}
     </li>
   );
 }
