@@ -49,6 +49,30 @@ test('acceptance 1 and 2: a new guest has 0 points, spins, and is told to come b
   await page.getByRole('img', { name: 'Wed, Jan 6: 5 points' }).waitFor();
 });
 
+test('the wheel turns from the tap, before any reply, and then slows onto the result', async () => {
+  const page = await openWith(0, '/roulette');
+  const arriving = new Promise((resolve) => page.route('**/api/roulette/spin', resolve));
+  await button(page, 'Spin').click();
+  const call = await arriving;
+  const passed = new Set();
+  await expect
+    .poll(async () => passed.add((await underPointer(page))[0]).size, { timeout: 10_000 })
+    .toBeGreaterThan(3);
+
+  server.rig(3);
+  await call.continue();
+  const slowing = () =>
+    page.evaluate(() =>
+      document
+        .getAnimations()
+        .map((it) => it.effect.getTiming().easing)
+        .join(),
+    );
+  await expect.poll(slowing, { timeout: 10_000 }).toContain('cubic-bezier(0.33');
+  await page.getByRole('heading', { name: 'You won 2 points!' }).waitFor();
+  expect(await underPointer(page)).toEqual(['segment-3', '2']);
+});
+
 test('acceptance 3: spun at 23:59, the roulette is back when the app is reopened at 00:01', async () => {
   server.setTime('2027-01-06T23:59:00+09:00');
   const page = await open('/roulette', STILL);

@@ -3,22 +3,32 @@ import { art, colors } from '@loyalty/theme/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { cubicBezier } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Head } from '@/components/atoms/Mascot/Head';
 import { WHEEL_VIEW_BOX, WheelFace } from './WheelFace';
 
 const LAMPS = Array.from({ length: 24 }, (_, index) => index);
 
+/** The cubic ease-out that `slowDown` counts on. */
+const EASE_OUT = cubicBezier(1 / 3, 1, 2 / 3, 1);
+
+/** The wheel turns from wherever it is to `to` degrees. */
+export interface WheelMotion {
+  to: number;
+  durationMs: number;
+  isSlowing?: boolean;
+}
+
 interface Props {
   size: number;
-  rotation: SharedValue<number>;
+  motion: WheelMotion;
   winner?: number;
 }
 
-export function Wheel({ size, rotation, winner }: Props): ReactNode {
+export function Wheel({ size, motion, winner }: Props): ReactNode {
   const { t } = useTranslation();
-  const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${rotation.get()}deg` }] }));
+
   return (
     <View
       accessible
@@ -26,11 +36,16 @@ export function Wheel({ size, rotation, winner }: Props): ReactNode {
       aria-label={t('roulette.wheel', { points: SEGMENT_POINTS.join(', ') })}
       style={{ width: size, height: size }}
     >
-      <Animated.View style={turned}>
-        {/* On a layer of its own, a browser draws the face once and then only turns it. */}
-        <View className="web:will-change-transform">
-          <WheelFace size={size} winner={winner} />
-        </View>
+      {/* A transition runs off the JavaScript thread, so replies and renders cannot make it stutter. */}
+      <Animated.View
+        style={{
+          transform: [{ rotate: `${motion.to}deg` }],
+          transitionProperty: 'transform',
+          transitionDuration: motion.durationMs,
+          transitionTimingFunction: motion.isSlowing ? EASE_OUT : 'linear',
+        }}
+      >
+        <WheelFace size={size} winner={winner} />
       </Animated.View>
       <View className="absolute inset-0">
         <Svg width={size} height={size} viewBox={WHEEL_VIEW_BOX}>

@@ -20,7 +20,7 @@ export function RouletteScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
-  const { week, balance, won, rotation, isTurning, celebrates, start } = useWheelShow();
+  const { week, balance, won, motion, isTurning, celebrates, start } = useWheelShow();
   const gained = celebrates && won ? won.points : 0;
   const size = Math.max(200, Math.min(width - 64, height - 370, 340));
 
@@ -50,7 +50,7 @@ export function RouletteScreen(): ReactNode {
             </Text>
           )}
         </View>
-        <Wheel size={size} rotation={rotation} winner={won?.segment} />
+        <Wheel size={size} motion={motion} winner={won?.segment} />
         {gained > 0 && <Confetti pieces={8 + gained * 2} />}
       </View>
       <BalanceCard key={gained} balance={balance} gained={gained} />
