@@ -9,7 +9,7 @@ export const openingDate = z.string().meta({ format: 'date' }).describe('The day
 export const reservationState = z.enum(['booked', 'arrived', 'noShow', 'cancelled']);
 export type ReservationState = z.output<typeof reservationState>;
 
-export const bookingBranch = z.object({
+const bookingBranch = z.object({
   id: z.string(),
   code: z.string(),
   name: z.string(),
@@ -36,7 +36,7 @@ export type ReservationFacts = z.output<typeof reservationFacts>;
 export const reservation = reservationFacts.extend({ store: bookingBranch, cancellable: z.boolean() });
 export type Reservation = z.output<typeof reservation>;
 
-export const bookingDay = z.object({
+const bookingDay = z.object({
   date: openingDate,
   isHoliday: z.boolean(),
   state: z

@@ -29,7 +29,7 @@ export function chooseLanguage(language: Language): void {
 export const useLanguage = (): Language => useTranslation().i18n.language as Language;
 
 export type Wording = Record<Language, string>;
-export type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
+type Translate<Key extends string> = (key: Key, values?: Record<string, string | number>) => string;
 
 /**
  * Declares an area's wording and returns the hook that reads it. `{{name}}` takes a value, and a

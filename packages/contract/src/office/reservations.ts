@@ -7,7 +7,7 @@ import { hoursRange } from '../stores';
 
 const MAX_PHONE_PARTY = 999;
 
-export const sheetLine = reservationFacts.extend({
+const sheetLine = reservationFacts.extend({
   channel: z.enum(['online', 'phone']),
   stranded: z.enum(STRANDED_REASONS).nullable().describe("Why the branch's present terms no longer fit it"),
 });
@@ -73,7 +73,7 @@ export const setBookingStop = defineCall({
   refusals: ['NOT_FOUND'],
 });
 
-export const strandedLine = sheetLine.extend({ storeName: z.string(), stranded: z.enum(STRANDED_REASONS) });
+const strandedLine = sheetLine.extend({ storeName: z.string(), stranded: z.enum(STRANDED_REASONS) });
 export type StrandedLine = z.output<typeof strandedLine>;
 
 export const listStranded = defineCall({

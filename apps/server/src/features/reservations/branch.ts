@@ -56,7 +56,7 @@ export interface Slot {
 }
 
 /** `times` are in order. */
-export async function seatsAt(db: Db, store: OfficeStore, times: number[]): Promise<Slot[]> {
+async function seatsAt(db: Db, store: OfficeStore, times: number[]): Promise<Slot[]> {
   if (times.length === 0) return [];
   const arrivals = await db
     .selectFrom('reservations')
