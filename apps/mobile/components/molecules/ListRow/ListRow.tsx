@@ -22,13 +22,16 @@ export function ListRow({ title, detail, icon, trailing, onPress, danger }: Prop
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? colors.danger : undefined} />}
-      <View className="flex-1 gap-0.5">
-        <Text variant="name" className={danger ? 'text-danger' : undefined}>
-          {title}
-        </Text>
-        {detail && <Text variant="meta">{detail}</Text>}
+      {/* With large text, what trails moves below the title. */}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="min-w-[45%] flex-1 gap-0.5">
+          <Text variant="name" className={danger ? 'text-danger' : undefined}>
+            {title}
+          </Text>
+          {detail && <Text variant="meta">{detail}</Text>}
+        </View>
+        {trailing && <View className="max-w-full">{trailing}</View>}
       </View>
-      {trailing && <View className="max-w-[55%]">{trailing}</View>}
       {onPress && <Icon name="chevron-right" size={18} color={colors.quiet} />}
     </>
   );

@@ -12,6 +12,7 @@ export const textStyle = tva({
       name: 'text-base font-medium',
       value: 'text-base font-semibold',
       row: 'text-sm',
+      paragraph: 'text-sm leading-6 text-label web:break-normal',
       label: 'text-sm font-medium text-label',
       quiet: 'text-sm text-quiet',
       meta: 'text-xs text-quiet',

@@ -1,7 +1,7 @@
 import type { Strings } from '../languages';
 
 export const draw = {
-  headline: { en: 'Every play wins', ja: 'ハズレなし抽選会' },
+  headline: { en: 'Every play wins', ja: 'ハズレなし！' },
   lead: { en: 'Win a voucher worth up to {{value}}', ja: '最大{{value}}の\nお食事券が当たる' },
   cost: { en: 'One play', ja: '1回あたり' },
   play: { en: 'Play', ja: '抽選する' },

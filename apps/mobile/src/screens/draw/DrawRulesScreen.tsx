@@ -18,12 +18,6 @@ const ROULETTE_ODDS = [...new Set(SEGMENT_POINTS)].map((points) => ({
   share: SEGMENT_POINTS.filter((other) => other === points).length / SEGMENT_POINTS.length,
 }));
 
-const Paragraph = ({ children }: { children: string }): ReactNode => (
-  <Text variant="row" className="leading-6 text-label">
-    {children}
-  </Text>
-);
-
 export function DrawRulesScreen(): ReactNode {
   const { t } = useTranslation();
   const me = useMe();
@@ -33,18 +27,18 @@ export function DrawRulesScreen(): ReactNode {
       <Loaded query={me} skeleton={<SkeletonRows count={2} />}>
         {({ chain }) => (
           <Card icon="award" title={t('draw.sponsor')}>
-            <Paragraph>{t('draw.sponsorText', { chain: chain.name })}</Paragraph>
+            <Text variant="paragraph">{t('draw.sponsorText', { chain: chain.name })}</Text>
             {chain.contact !== '' && <LabelledValue label={t('draw.contact')} value={chain.contact} />}
           </Card>
         )}
       </Loaded>
       <Card icon="gift" title={t('draw.entering')}>
-        <Paragraph>{t('draw.enteringText', { cost: table.data?.cost ?? DRAW_COST })}</Paragraph>
-        <Paragraph>{t('draw.oddsText')}</Paragraph>
+        <Text variant="paragraph">{t('draw.enteringText', { cost: table.data?.cost ?? DRAW_COST })}</Text>
+        <Text variant="paragraph">{t('draw.oddsText')}</Text>
       </Card>
       <Loaded query={table}>{({ tiers }) => <PrizeList tiers={tiers} />}</Loaded>
       <Card icon="sun" title={t('draw.rouletteOdds')}>
-        <Paragraph>{t('draw.rouletteText')}</Paragraph>
+        <Text variant="paragraph">{t('draw.rouletteText')}</Text>
         {ROULETTE_ODDS.map(({ points, share }) => (
           <LabelledValue
             key={points}

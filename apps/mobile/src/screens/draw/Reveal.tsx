@@ -1,5 +1,5 @@
 import type { DrawOutcome } from '@loyalty/contract/draw';
-import { art, colors } from '@loyalty/theme/tokens';
+import { art } from '@loyalty/theme/tokens';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -92,7 +92,7 @@ function Prize({ outcome: { tier, voucher }, withShow, children }: Props): React
 /** The drum turns and drops its ball, and then the prize shows. */
 export function Reveal(props: Props): ReactNode {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   const { tier } = props.outcome;
   const [isDrawing, setIsDrawing] = useState(props.withShow);
   useEffect(() => {
@@ -102,24 +102,22 @@ export function Reveal(props: Props): ReactNode {
 
   if (!isDrawing) return <Prize {...props} />;
   return (
-    <View
-      className="flex-1 items-center"
-      style={{ paddingBottom: bottom + 24, backgroundColor: colors.accent.DEFAULT }}
-    >
+    <View className="flex-1 items-center justify-center gap-6">
       <StatusBar style="light" />
       <Waves />
-      <View className="flex-1 items-center justify-center gap-6">
-        <Drum size={260} tier={tier} />
-        <Text variant="heading" className="text-surface">
-          {t('draw.drawing')}
-        </Text>
+      <Drum size={260} tier={tier} />
+      <Text variant="heading" className="text-surface">
+        {t('draw.drawing')}
+      </Text>
+      {/* Far from where "Play again" will be, so that a late tap spends nothing. */}
+      <View className="absolute right-4" style={{ top: top + 16 }}>
+        <Button
+          variant="outline"
+          icon="fast-forward"
+          label={t('draw.skip')}
+          onPress={() => setIsDrawing(false)}
+        />
       </View>
-      <Button
-        variant="outline"
-        icon="fast-forward"
-        label={t('draw.skip')}
-        onPress={() => setIsDrawing(false)}
-      />
     </View>
   );
 }
