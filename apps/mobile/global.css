@@ -6,3 +6,8 @@
 html {
   word-break: auto-phrase;
 }
+
+/* The bundler turns Tailwind's faint placeholder colour into a rule for the whole empty field. */
+input:placeholder-shown {
+  color: theme('colors.quiet');
+}

@@ -34,7 +34,9 @@ export function StoreList(props: Props): ReactNode {
   const refresh = useRefresh();
   const list = useRef<FlashListRef<ListedRow>>(null);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [question]);
 
   const renderRow = ({ item, index }: { item: ListedRow; index: number }): ReactElement =>
     item.kind === 'region' ? (

@@ -131,12 +131,14 @@ export function StoresScreen(): ReactNode {
         />
       ) : (
         <StoreList
+          // Recycled rows keep their old place in the reading order, so a new order gets a new list.
+          key={position ? 'distance' : 'region'}
           stores={found}
           holidays={holidays}
           now={now}
           position={position}
           favorites={favorites}
-          question={`${filter} ${position !== null} ${searched}`}
+          question={`${filter} ${searched}`}
           header={header}
           empty={empty}
           onOpen={open}
