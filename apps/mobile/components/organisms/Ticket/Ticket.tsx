@@ -19,7 +19,10 @@ interface Props {
 
 function Seal({ label, color }: { label: string; color: string }): ReactNode {
   return (
-    <View className="-rotate-6 rounded-skeleton border-2 p-px" style={{ borderColor: color }}>
+    <View
+      className="rounded-skeleton border-2 p-px"
+      style={{ borderColor: color, transform: [{ rotate: '-6deg' }] }}
+    >
       <View className="rounded-[3px] border px-1.5 py-0.5" style={{ borderColor: color }}>
         <Text className="text-xs font-extrabold uppercase tracking-wider" style={{ color }}>
           {label}
