@@ -22,10 +22,21 @@ const bookingOnPreact: Plugin = {
   },
 };
 
+/** In development, does what the server does for a build: every path under /office is office.html. */
+const pagesByPath: Plugin = {
+  name: 'pages-by-path',
+  configureServer: ({ middlewares }) =>
+    void middlewares.use((request, _response, next) => {
+      request.url = request.url?.replace(/^\/(office|book|account)(?:[/?].*)?$/, '/pages/$1.html');
+      next();
+    }),
+};
+
 export default defineConfig({
   root: here('.'),
   base: '/pages/',
-  plugins: [bookingOnPreact, react()],
+  plugins: [bookingOnPreact, pagesByPath, react()],
+  server: { proxy: { '/api': `http://127.0.0.1:${process.env.PORT ?? 3000}` } },
   resolve: { alias: { '@': here('src') } },
   css: { postcss: { plugins: [tailwind(here('tailwind.config.ts'))] } },
   builder: {},

@@ -3,7 +3,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../refusal';
 
-const WEB_PAGE = /^\/(office|book|account)(?:[/?]|$)/;
+export const WEB_PAGE = /^\/(office|book|account)(?:[/?]|$)/;
 const NOT_A_PAGE = /^\/(api|pages|assets|_expo)(?:[/?]|$)/;
 // The bundlers put a hash of the content in these files' names.
 const HASHED_FILE = /[\\/](_expo|assets)[\\/]/;
