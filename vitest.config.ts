@@ -7,6 +7,10 @@ export default defineConfig({
     projects: [
       {
         extends: true,
+        test: { name: 'faults', include: ['faults/*.test.ts'], env: { BENCH_FROM_SOURCE: '1' } },
+      },
+      {
+        extends: true,
         test: { name: 'packages', include: ['packages/**/*.test.ts', 'apps/web/**/*.test.ts'] },
       },
       {

@@ -8,6 +8,8 @@ await build({
   config: false,
   cwd: ROOT,
   entry: { loyalty: 'apps/server/src/main.ts' },
+  // Started as a worker thread, by its file name.
+  copy: ['apps/server/src/platform/sheets/cells-worker.js'],
   outDir: 'dist',
   platform: 'node',
   target: 'node20',

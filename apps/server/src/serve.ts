@@ -5,6 +5,8 @@ import type { Context } from './platform/context';
 import { scheduleJobs } from './platform/jobs';
 import { SetupError } from './platform/setup-error';
 
+const SHUTDOWN_PATIENCE_MS = 25_000;
+
 /** Listens and runs the jobs until SIGINT or SIGTERM, which finish the calls in flight. Gives the address. */
 export async function serve(context: Context, app: FastifyInstance): Promise<string> {
   const { PORT: port, HOST: host } = context.settings;
@@ -23,6 +25,12 @@ export async function serve(context: Context, app: FastifyInstance): Promise<str
 
   let stopping: Promise<void> | undefined;
   async function stop(): Promise<void> {
+    setTimeout(() => {
+      context.log.error('stopped with calls unfinished');
+      process.exit(1);
+    }, SHUTDOWN_PATIENCE_MS);
+    // Closing ends only the connections that are idle just then. A busy one would be kept alive afterwards.
+    setInterval(() => app.server.closeIdleConnections(), 100);
     await Promise.all([app.close(), stopJobs()]);
     await context.close();
     context.log.info('stopped');

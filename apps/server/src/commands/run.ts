@@ -1,5 +1,11 @@
+import { existsSync } from 'node:fs';
 import { openContext, type Context } from '../platform/context';
-import { readSettings } from '../platform/settings';
+import { openDatabase } from '../platform/database/database';
+import { clusterFolder } from '../platform/database/folder-lock';
+import { appliedMigrations } from '../platform/database/migrate';
+import type { Db } from '../platform/database/schema';
+import { createLog } from '../platform/log';
+import { readSettings, type Settings } from '../platform/settings';
 import { SetupError } from '../platform/setup-error';
 
 /** Opens the database that the environment names for one command, and closes it afterwards. */
@@ -10,6 +16,32 @@ export async function withContext(work: (context: Context) => Promise<void>): Pr
   } finally {
     await context.close();
   }
+}
+
+/** Opens the database as it is, without migrating it. */
+export async function withDatabase<Result>(
+  settings: Settings,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const database = await openDatabase(settings, createLog(settings));
+  return work(database.db).finally(() => database.close());
+}
+
+/** For commands that only read: a mistyped setting must not give an empty backup or a clean audit. */
+export async function withExistingDatabase<Result>(
+  settings: Settings,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const missing = new SetupError(
+    settings.DATABASE_URL
+      ? 'DATABASE_URL names a database that holds no loyalty data. Check its name.'
+      : `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+  );
+  if (!settings.DATABASE_URL && !existsSync(clusterFolder(settings.DATA_DIR))) throw missing;
+  return withDatabase(settings, async (db) => {
+    if ((await appliedMigrations(db)).length === 0) throw missing;
+    return work(db);
+  });
 }
 
 export function exitWithError(error: unknown): never {

@@ -1,8 +1,9 @@
 import { createHmac, hash, randomBytes } from 'node:crypto';
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Db } from './database/schema';
+import { publish } from './durable';
 import type { Settings } from './settings';
 import { SetupError } from './setup-error';
 
@@ -13,30 +14,44 @@ export const sha256 = (value: string): string => hash('sha256', value, 'base64ur
 export const keyedHash = (secret: string, purpose: string, value: string): string =>
   createHmac('sha256', secret).update(`${purpose}\n${value}`).digest('base64url');
 
-export const secretFile = (dataDir: string): string => join(dataDir, 'app-secret');
+const fingerprintOf = (secret: string): string => keyedHash(secret, 'fingerprint', '');
 
-function keptSecret(dataDir: string): string {
+const secretFile = (dataDir: string): string => join(dataDir, 'app-secret');
+
+/** APP_SECRET, or else the one kept beside the embedded database. */
+export function givenSecret({ APP_SECRET, DATA_DIR }: Settings): string | undefined {
+  const file = secretFile(DATA_DIR);
+  return APP_SECRET ?? (existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined);
+}
+
+export function keepSecret(dataDir: string, secret: string): void {
   const file = secretFile(dataDir);
-  if (!existsSync(file)) {
-    writeFileSync(`${file}.new`, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
-    renameSync(`${file}.new`, file);
-  }
-  return readFileSync(file, 'utf8').trim();
+  writeFileSync(`${file}.new`, secret, { mode: 0o600 });
+  publish(`${file}.new`, file);
+}
+
+const savedFingerprint = async (db: Db): Promise<string | null> =>
+  (await db.selectFrom('installation').select('secretFingerprint').executeTakeFirstOrThrow())
+    .secretFingerprint;
+
+/** The database's secret, which must be the one given. It writes nothing. */
+export async function confirmSecret(settings: Settings, db: Db): Promise<string> {
+  const secret = givenSecret(settings);
+  if (secret && fingerprintOf(secret) === (await savedFingerprint(db))) return secret;
+  throw new SetupError(
+    'APP_SECRET is not the one that this database was created with, so no PIN would work. Set APP_SECRET to the original.',
+  );
 }
 
 /** The first secret that a database meets is its secret for good: PINs and gift records depend on it. */
 export async function loadSecret(settings: Settings, db: Db): Promise<string> {
-  const secret = settings.APP_SECRET ?? keptSecret(settings.DATA_DIR);
-  const fingerprint = keyedHash(secret, 'fingerprint', '');
-  const { secretFingerprint } = await db
-    .updateTable('installation')
-    .set({ secretFingerprint: sql`coalesce(secret_fingerprint, ${fingerprint})` })
-    .returning('secretFingerprint')
-    .executeTakeFirstOrThrow();
-  if (secretFingerprint !== fingerprint) {
-    throw new SetupError(
-      'APP_SECRET is not the one that this database was created with, so no PIN would work. Set APP_SECRET to the original.',
-    );
+  if (!(await savedFingerprint(db))) {
+    if (!givenSecret(settings)) keepSecret(settings.DATA_DIR, randomBytes(32).toString('hex'));
+    const fingerprint = fingerprintOf(givenSecret(settings) as string);
+    await db
+      .updateTable('installation')
+      .set({ secretFingerprint: sql`coalesce(secret_fingerprint, ${fingerprint})` })
+      .execute();
   }
-  return secret;
+  return confirmSecret(settings, db);
 }

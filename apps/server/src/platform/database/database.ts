@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
+import { connectFailure } from './connect-failure';
 import type { Embedded } from './embedded';
 import { EmbeddedSocket } from './embedded-socket';
 import type { Db, Schema } from './schema';
@@ -67,6 +68,12 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
   // A broken connection is an 'error' event, which ends the process unless it is heard.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+
+  try {
+    (await pool.connect()).release();
+  } catch (error) {
+    throw embedded ? error : connectFailure(error as NodeJS.ErrnoException);
+  }
 
   const db = new Kysely<Schema>({
     dialect: new PostgresDialect({ pool }),

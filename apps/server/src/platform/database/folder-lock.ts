@@ -3,10 +3,23 @@ import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { SetupError } from '../setup-error';
 
+export const clusterFolder = (dataDir: string): string => join(dataDir, 'postgres');
+
+function openLockFile(folder: string): number {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    return openSync(join(folder, 'lock'), 'a+');
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new SetupError(
+      `Cannot write in ${folder} (${code}). Set DATA_DIR to a folder that this user may write in.`,
+    );
+  }
+}
+
 /** Two engines on one folder lose rows. This lock is the operating system's, so it dies with its process. */
 export function lockFolder(folder: string): () => void {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const descriptor = openSync(join(folder, 'lock'), 'a+');
+  const descriptor = openLockFile(folder);
   if (!tryLock(descriptor)) {
     closeSync(descriptor);
     throw new SetupError(

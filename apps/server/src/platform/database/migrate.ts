@@ -1,30 +1,47 @@
-import { Migrator, sql, type Migration } from 'kysely';
+import { sql } from 'kysely';
 import { SetupError } from '../setup-error';
 import { MIGRATIONS } from './migrations';
 import type { Db } from './schema';
 
-async function refuseNewerDatabase(db: Db): Promise<void> {
-  const ledger = await sql<{
-    name: string | null;
-  }>`select to_regclass('kysely_migration')::text as name`.execute(db);
-  if (!ledger.rows[0]?.name) return;
-  const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-  const unknown = applied.rows.find(({ name }) => !(name in MIGRATIONS));
+// Any number will do, as long as every process takes the same.
+const SCHEMA_LOCK = 9_400_001;
+
+/** Whoever else would change the schema waits until this transaction ends. */
+export async function lockSchema(tx: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(tx);
+}
+
+/** The migrations that the database has had, in order. One that this release does not know is refused. */
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const listed =
+    await sql`select from pg_tables where schemaname = current_schema and tablename = 'migrations'`.execute(
+      db,
+    );
+  if (listed.rows.length === 0) return [];
+  const { rows } = await sql<{ name: string }>`select name from migrations order by name collate "C"`.execute(
+    db,
+  );
+  const unknown = rows.find(({ name }) => !(name in MIGRATIONS));
   if (unknown) {
     throw new SetupError(
       `This database was written by a newer release (it has migration ${unknown.name}) and was left untouched. Install that release, or restore an earlier backup.`,
     );
   }
+  return rows.map(({ name }) => name);
 }
 
-/** Kysely runs the pending migrations in one transaction under a lock, so processes may start together. */
-export async function migrate(db: Db): Promise<void> {
-  await refuseNewerDatabase(db);
-  const migrations = Object.entries(MIGRATIONS).map(([name, text]): [string, Migration] => [
-    name,
-    { up: async (tx) => void (await sql.raw(text).execute(tx)) },
-  ]);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-  if (error) throw error;
+/** Runs those of `migrations` that are pending. Kysely's migrator cannot share a transaction with a restore. */
+export async function applyMigrations(tx: Db, migrations: Record<string, string>): Promise<void> {
+  await lockSchema(tx);
+  const applied = await appliedMigrations(tx);
+  if (applied.length === 0) await sql`create table migrations (name text primary key)`.execute(tx);
+  for (const name of Object.keys(migrations).sort()) {
+    if (applied.includes(name)) continue;
+    await sql.raw(migrations[name] as string).execute(tx);
+    await sql`insert into migrations values (${name})`.execute(tx);
+  }
 }
+
+/** All pending migrations or none, once however many processes start together. */
+export const migrate = (db: Db): Promise<void> =>
+  db.transaction().execute((tx) => applyMigrations(tx, MIGRATIONS));
