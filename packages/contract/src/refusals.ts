@@ -17,6 +17,7 @@ export const REFUSALS = {
   ALREADY_SPUN: [409, "Today's spin has been used."],
   INSUFFICIENT_POINTS: [409, 'There are not enough points.'],
   DRAW_PAUSED: [409, 'The draw is paused.'],
+  TIER_EMPTY: [409, 'Each tier must keep at least one prize.'],
 
   // Accounts
   BAD_CREDENTIALS: [401, 'The email address or the password is wrong.'],
@@ -31,6 +32,8 @@ export const REFUSALS = {
   ALREADY_USED: [409, 'That has already been used.'],
   EXPIRED: [409, 'The voucher has expired.'],
   STORE_NOT_READY: [409, 'That branch cannot accept vouchers.'],
+  STILL_USABLE: [409, 'The voucher can still be used, so it needs no replacement.'],
+  ALREADY_REPLACED: [409, 'The voucher has already been replaced.'],
 
   // Branches and sheets
   CODE_TAKEN: [409, 'Another branch has that code.'],

@@ -1,7 +1,8 @@
+import { PIN_DIGITS } from '@loyalty/rules/redemption';
 import { VOUCHER_SOURCES, VOUCHER_STATES } from '@loyalty/rules/voucher';
 import { z } from 'zod';
 import { defineCall } from './call';
-import { cursorQuery, idParams, pageOf, timestamp } from './fields';
+import { cursorQuery, digits, id, idParams, pageOf, timestamp } from './fields';
 
 export const voucher = z.object({
   id: z.string(),
@@ -37,4 +38,27 @@ export const getVoucher = defineCall({
   params: idParams,
   reply: voucher,
   refusals: ['NOT_FOUND'],
+});
+
+export const pin = digits(PIN_DIGITS);
+
+export const redeemVoucher = defineCall({
+  method: 'POST',
+  path: '/vouchers/:id/redeem',
+  access: 'member',
+  summary:
+    "Uses a voucher, on the branch's PIN. PIN_INCORRECT carries `attemptsLeft` and `lockedUntil`, PIN_LOCKED carries `lockedUntil`, and ALREADY_USED carries the `voucher`",
+  keyed: true,
+  params: idParams,
+  body: z.object({ storeId: id, pin }),
+  reply: z.object({ voucher }),
+  refusals: [
+    'PIN_INCORRECT',
+    'PIN_LOCKED',
+    'ALREADY_USED',
+    'EXPIRED',
+    'MEMBERS_ONLY',
+    'STORE_NOT_READY',
+    'NOT_FOUND',
+  ],
 });

@@ -5,8 +5,10 @@ import { chain } from './chain/routes';
 import { draw } from './draw/routes';
 import { ledger } from './ledger/routes';
 import { news } from './news/routes';
+import { members } from './members/routes';
 import { office } from './office/routes';
 import { reservations } from './reservations/routes';
+import { redemptions } from './redemptions/routes';
 import { roulette } from './roulette/routes';
 import { stores } from './stores/routes';
 import { vouchers } from './vouchers/routes';
@@ -18,8 +20,10 @@ export const FEATURES: readonly Feature[] = [
   draw,
   ledger,
   news,
+  members,
   office,
   reservations,
+  redemptions,
   roulette,
   stores,
   vouchers,

@@ -15,7 +15,7 @@ export interface DrawSetup {
   prizes: Prize[];
 }
 
-async function readSetup(db: Db): Promise<DrawSetup> {
+export async function readSetup(db: Db): Promise<DrawSetup> {
   const { paused } = await db.selectFrom('drawSettings').select('paused').executeTakeFirstOrThrow();
   const prizes = await db
     .selectFrom('drawPrizes')

@@ -1,7 +1,9 @@
+import { addTemplate, editTemplate, listTemplates } from '@loyalty/contract/office/draw';
 import { getVoucher, listVouchers } from '@loyalty/contract/vouchers';
 import type { Feature } from '../../platform/feature';
 import { found } from '../../platform/refusal';
 import { expireVouchers } from './expiry';
+import { allTemplates, saveTemplate } from './templates';
 import { findVoucher, voucherPage } from './wallet';
 
 export const vouchers: Feature = {
@@ -11,5 +13,9 @@ export const vouchers: Feature = {
     api.on(getVoucher, async ({ owner, params, now }) =>
       found(await findVoucher(context, owner.ownerId, params.id, now)),
     );
+
+    api.on(listTemplates, async () => ({ items: await allTemplates(context.db), next: null }));
+    api.on(addTemplate, ({ author, body }) => saveTemplate(context, author, body));
+    api.on(editTemplate, ({ author, body, params }) => saveTemplate(context, author, body, params.id));
   },
 };

@@ -6,6 +6,7 @@ import type { OfficeTables } from './tables/office';
 import type { OwnerTables } from './tables/owners';
 import type { PlatformTables } from './tables/platform';
 import type { ReservationTables } from './tables/reservations';
+import type { RedemptionTables } from './tables/redemptions';
 import type { StoreTables } from './tables/stores';
 
 /** The tables as Kysely sees them: names in camel case, instants as ISO 8601, dates as `YYYY-MM-DD`. */
@@ -17,6 +18,7 @@ export type Schema =
   & StoreTables
   & ReservationTables
   & OfficeTables
+  & RedemptionTables
   & NewsTables
   & DailyLoopTables;
 

@@ -36,10 +36,11 @@ create table vouchers (
   used_at timestamptz,
   used_store_id uuid references stores,
   confirmation_number text,
+  replaced_at timestamptz,
   check ((state = 'used') = (used_at is not null))
 );
 create index vouchers_by_owner on vouchers (owner_id);
-create index usable_vouchers_by_expiry on vouchers (expires_at) where state = 'usable';
+create index usable_vouchers_by_expiry on vouchers (expires_at) include (face_value_yen) where state = 'usable';
 
 create table draw_settings (
   only_row boolean primary key default true check (only_row),

@@ -4,6 +4,7 @@ import stores from './0003-stores';
 import office from './0004-office';
 import dailyLoop from './0005-daily-loop';
 import accounts from './0006-accounts';
+import redemptions from './0007-redemptions';
 import news from './0008-news';
 import quests from './0009-quests';
 import receipts from './0010-receipts';
@@ -17,6 +18,7 @@ export const MIGRATIONS: Record<string, string> = {
   '0004-office': office,
   '0005-daily-loop': dailyLoop,
   '0006-accounts': accounts,
+  '0007-redemptions': redemptions,
   '0011-reservations': reservations,
   '0008-news': news,
   '0009-quests': quests,

@@ -33,6 +33,7 @@ export interface DailyLoopTables {
     usedAt: string | null;
     usedStoreId: string | null;
     confirmationNumber: string | null;
+    replacedAt: string | null;
   };
   drawSettings: { paused: boolean };
   drawPrizes: { id: Generated<string>; tier: number; voucherTemplateId: string; weight: number };
