@@ -20,13 +20,15 @@ export const toMs = (instant: Instant): number =>
 
 export const toIso = (instant: Instant): string => new Date(instant).toISOString();
 
+const wallClockMs = (instant: Instant): number => toMs(instant) + JST_OFFSET_MS;
+
 /**
  * Japan's wall clock, for reading and formatting only. Japan has no daylight saving, and dayjs's
  * timezone plugin is wrong around the device's own change of clocks, so the offset is added to UTC.
  */
-export const jst = (instant: Instant): Dayjs => dayjs.utc(toMs(instant) + JST_OFFSET_MS);
+export const jst = (instant: Instant): Dayjs => dayjs.utc(wallClockMs(instant));
 
-export const jstDate = (instant: Instant): JstDate => jst(instant).toISOString().slice(0, 10);
+export const jstDate = (instant: Instant): JstDate => toIso(wallClockMs(instant)).slice(0, 10);
 
 export const startOfJstDate = (date: JstDate): number => Date.parse(date) - JST_OFFSET_MS;
 

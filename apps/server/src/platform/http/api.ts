@@ -81,10 +81,14 @@ export function createApi(app: FastifyInstance, context: Context): Api {
         schema: schemaOf(call),
         bodyLimit: call.upload?.maxBytes,
         config: { call, rateLimit },
-        async onRequest(request, reply) {
+        // After the rate limit, so that wrong tokens count towards it, and before the body is read.
+        preParsing(request, reply, _payload, done) {
           request.now = context.clock();
-          reply.header('cache-control', 'no-store');
-          if (call.access !== 'public') request.caller = await identifyCaller(context, call, request, reply);
+          if (call.access === 'public') return done();
+          identifyCaller(context, call, request, reply).then((caller) => {
+            request.caller = caller;
+            done();
+          }, done);
         },
         async handler(request, reply) {
           const { caller, params, query, now } = request;

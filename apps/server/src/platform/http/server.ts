@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@loyalty/rules/jst';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -7,6 +6,7 @@ import type { Context } from '../context';
 import { rateLimited, scaledMax, type Rate } from '../limits';
 import { parseBodies } from './bodies';
 import { answerError } from './errors';
+import { sendSecurityHeaders } from './security-headers';
 
 // A mobile carrier puts thousands of phones behind one address.
 const GENERAL_RATE: Rate = { max: 12_000, windowMs: MINUTE_MS };
@@ -28,16 +28,17 @@ export async function createServer({ settings, log }: Context): Promise<FastifyI
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
   parseBodies(app);
+  sendSecurityHeaders(app);
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: { imgSrc: ["'self'", 'data:', 'blob:', 'https:'], upgradeInsecureRequests: null },
-    },
-  });
   await app.register(rateLimit, {
     max: scaledMax(settings, GENERAL_RATE),
     timeWindow: GENERAL_RATE.windowMs,
     cache: 50_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
     errorResponseBuilder: (_request, { ttl }) => rateLimited(ttl),
   });
 
