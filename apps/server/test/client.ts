@@ -12,19 +12,29 @@ export interface Sent {
   headers?: Record<string, string>;
 }
 
+export function headersOf({
+  body,
+  file,
+  type = 'text/csv',
+  token,
+  key,
+  headers,
+}: Sent): Record<string, string> {
+  return {
+    ...(body !== undefined && { 'content-type': 'application/json' }),
+    ...(file !== undefined && { 'content-type': type }),
+    ...(token && { authorization: `Bearer ${token}` }),
+    ...(key && { [KEY_HEADER]: key }),
+    ...headers,
+  };
+}
+
 /** Makes a call of the contract over real HTTP. `body` is the JSON, or the text of any other reply. */
 export async function send(origin: string, call: Call, sent: Sent = {}) {
-  const { body, file, token, key } = sent;
-  const type = file === undefined ? body !== undefined && 'application/json' : (sent.type ?? 'text/csv');
   const response = await fetch(origin + callUrl(call, sent), {
     method: call.method,
-    headers: {
-      ...(type && { 'content-type': type }),
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(key && { [KEY_HEADER]: key }),
-      ...sent.headers,
-    },
-    body: file ?? JSON.stringify(body),
+    headers: headersOf(sent),
+    body: sent.file ?? JSON.stringify(sent.body),
   });
   const bytes = Buffer.from(await response.arrayBuffer());
   const isJson = response.headers.get('content-type')?.includes('json');
