@@ -5,6 +5,8 @@ import type { Db } from './schema';
 
 /** The embedded engine has no background workers, so nothing else would vacuum it or trim its log. */
 export async function tidyEmbedded(db: Db): Promise<void> {
+  // The counters otherwise lag behind the latest writes.
+  await sql`select pg_stat_force_next_flush()`.execute(db);
   const { rows } = await sql<{ name: string }>`
     select relname as name from pg_stat_user_tables
     where n_dead_tup + n_mod_since_analyze > 500 + n_live_tup / 5`.execute(db);
