@@ -1,7 +1,9 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
-/** JSON lines on standard output. */
+const BUFFER_BYTES = 64 * 1024;
+
+/** JSON lines on standard output, written when the buffer fills or a second has passed. */
 export function createLog(settings: Settings, stream?: DestinationStream): Logger {
   return pino(
     {
@@ -11,6 +13,7 @@ export function createLog(settings: Settings, stream?: DestinationStream): Logge
         err: (error: NodeJS.ErrnoException) => ({ code: error.code, stack: error.stack }),
       },
     },
-    stream ?? destination({ sync: false, minLength: 4096, periodicFlush: 500 }),
+    stream ??
+      destination({ sync: false, minLength: BUFFER_BYTES, maxWrite: 2 * BUFFER_BYTES, periodicFlush: 1000 }),
   );
 }
