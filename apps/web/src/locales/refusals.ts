@@ -27,6 +27,14 @@ const wording = {
     ja: 'エラーがあるため、何も変更していません。',
     en: 'The sheet has errors, so nothing was changed.',
   },
+  KEY_REUSED: {
+    ja: '前回の送信は完了しています。この画面を閉じて結果を確認してください。',
+    en: 'Your earlier try went through. Close this and check the result.',
+  },
+  INSUFFICIENT_POINTS: { ja: 'ポイント残高が足りません。', en: 'The balance is too low for that.' },
+  STILL_USABLE: { ja: 'このお食事券はまだ使えます。', en: 'That voucher can still be used.' },
+  ALREADY_REPLACED: { ja: 'すでに再発行されています。', en: 'That voucher has already been replaced.' },
+  TIER_EMPTY: { ja: '各等級に賞品が1つ以上必要です。', en: 'Each tier must keep at least one prize.' },
   SLOT_UNAVAILABLE: { ja: 'この時間はご予約いただけません。', en: 'That time cannot be booked.' },
   RESERVATION_SETTLED: { ja: 'このご予約は変更できません。', en: 'This booking can no longer be changed.' },
   ALREADY_BOOKED: {

@@ -1,4 +1,9 @@
 import type { ConsolePage } from './consolePage';
+import { drawPage } from './draw/drawPage';
+import { membersPage } from './members/membersPage';
+import { pinsPage } from './pins/pinsPage';
+import { redemptionsPage } from './redemptions/redemptionsPage';
+import { reportPage } from './redemptions/reportPage';
 import { daySheetPage } from './reservations/daySheetPage';
 import { specialDatesPage } from './stores/specialDatesPage';
 import { storesPage } from './stores/storesPage';
@@ -9,4 +14,9 @@ export const pages: ConsolePage[] = [
   storesPage,
   specialDatesPage,
   daySheetPage,
+  pinsPage,
+  redemptionsPage,
+  membersPage,
+  drawPage,
+  reportPage,
 ];

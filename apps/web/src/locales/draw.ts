@@ -1,0 +1,55 @@
+import { defineText } from '@/lib/i18n';
+
+export const useDrawText = defineText('draw', {
+  title: { ja: '抽選とお食事券', en: 'Draw and vouchers' },
+  lead: {
+    ja: '変更しても、発行済みのお食事券の額面や条件は変わりません。',
+    en: 'No change here reaches a voucher that has already been issued.',
+  },
+  pause: { ja: '抽選を一時停止', en: 'Pause the draw' },
+  resume: { ja: '抽選を再開', en: 'Resume the draw' },
+  paused: {
+    ja: '抽選は一時停止中です。ルーレット、ポイント、発行済みのお食事券はそのまま使えます。',
+    en: 'The draw is paused. The roulette, points and issued vouchers work as usual.',
+  },
+  perPlay: { ja: '抽選1回あたりの平均額面', en: 'Average won per play' },
+  perMonth: { ja: '毎日遊ぶ方1人あたり（30日）', en: 'A daily player, over 30 days' },
+  costNote: {
+    ja: 'ルーレットのポイントをすべて抽選に使い、当たった券をすべて使った場合の額です。クエストのポイントは含みません。',
+    en: 'The cost if every roulette point is played and every voucher is used. Points from quests come on top.',
+  },
+  prizes: { ja: '賞品', en: 'Prizes' },
+  addPrize: { ja: '賞品を追加', en: 'Add prize' },
+  editPrize: { ja: '賞品を編集', en: 'Edit prize' },
+  tierLabel: { ja: '等級', en: 'Tier' },
+  weight: { ja: '重み', en: 'Weight' },
+  weightHint: {
+    ja: '同じ等級の中での出やすさです。等級の確率は変わりません',
+    en: "Its share within the tier. The tier's own odds stay fixed",
+  },
+  chance: { ja: '当選確率', en: 'Chance' },
+  remove: { ja: '削除', en: 'Remove' },
+  removeTitle: { ja: '賞品を削除', en: 'Remove prize' },
+  removeLead: {
+    ja: '「{{title}}」を抽選から外します。',
+    en: '“{{title}}” will no longer be won as this prize.',
+  },
+  templates: { ja: 'お食事券の種類', en: 'Voucher templates' },
+  addTemplate: { ja: '種類を追加', en: 'Add template' },
+  editTemplate: { ja: '種類を編集', en: 'Edit template' },
+  name: { ja: '券名', en: 'Title' },
+  nameHint: {
+    ja: '券名に金額を含める場合は、額面と揃えてください',
+    en: 'If it names an amount, keep that the same as the face value',
+  },
+  faceValueYen: { ja: '額面（円）', en: 'Face value (yen)' },
+  minSpend: { ja: '最低会計額', en: 'Minimum spend' },
+  minSpendYen: { ja: '最低会計額（円）', en: 'Minimum spend (yen)' },
+  noMinimum: { ja: 'なし', en: 'None' },
+  validFor: { ja: '有効期間', en: 'Valid for' },
+  validDays: { ja: '有効日数', en: 'Days valid' },
+  days: { ja: '{{count}}日', en: '{{count}} days' },
+  days_one: { ja: '1日', en: '1 day' },
+  monthEnd: { ja: '誕生月の末日まで', en: 'The birth month' },
+  nothing: { ja: 'まだありません', en: 'None yet' },
+});
