@@ -10,6 +10,7 @@ import { LoadFailure } from '@/components/molecules/LoadFailure/LoadFailure';
 import { Toast } from '@/components/molecules/Toast/Toast';
 import { queryClient } from '@/src/hooks/cache/queryClient';
 import { useToast } from '@/src/state/toast';
+import { AccountWatch } from './AccountWatch';
 import { linking } from './navigation/linking';
 import { RootStack } from './navigation/RootStack';
 import { useLaunch } from './useLaunch';
@@ -54,6 +55,7 @@ export function App(): ReactNode {
             <OverlayProvider>
               <View testID="app" role="main" className="w-full flex-1 self-center web:max-w-[480px]">
                 <RootStack />
+                <AccountWatch />
               </View>
             </OverlayProvider>
           </NavigationContainer>

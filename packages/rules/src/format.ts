@@ -35,3 +35,7 @@ export function formatDate(instant: Instant, language: Language): string {
 
 export const formatDateTime = (instant: Instant, language: Language): string =>
   `${formatDate(instant, language)} ${formatTime(instant)}`;
+
+/** 1月, or Jan. 1 is January. */
+export const formatMonth = (month: number, language: Language): string =>
+  jst(Date.UTC(2000, month - 1)).format(language === 'ja' ? 'M月' : 'MMM');

@@ -28,6 +28,10 @@ export const TABS: Record<keyof TabParams, Entry & { icon: IconName }> = {
 export const STACK: Partial<Record<keyof StackParams, Entry>> = {
   Roulette: { path: 'roulette', title: 'roulette.title', screen: RouletteScreen },
   DrawRules: { path: 'draw/rules', title: 'draw.rules', screen: lazyScreen(() => import('@/src/screens/draw/DrawRulesScreen'), 'DrawRulesScreen') },
+  SignIn: { path: 'sign-in', title: 'account.title', screen: lazyScreen(() => import('@/src/screens/account/SignInScreen'), 'SignInScreen') },
+  EditProfile: { path: 'my-page/profile', title: 'account.editProfile', screen: lazyScreen(() => import('@/src/screens/account/EditProfileScreen'), 'EditProfileScreen') },
+  ChangePassword: { path: 'my-page/password', title: 'account.changePassword', screen: lazyScreen(() => import('@/src/screens/account/ChangePasswordScreen'), 'ChangePasswordScreen') },
+  Privacy: { path: 'privacy', title: 'privacy.title', screen: lazyScreen(() => import('@/src/screens/myPage/PrivacyScreen'), 'PrivacyScreen') },
   PointHistory: { path: 'points', title: 'points.history', screen: lazyScreen(() => import('@/src/screens/points/PointHistoryScreen'), 'PointHistoryScreen') },
   VoucherDetail: { path: 'vouchers/:id', title: 'vouchers.title', screen: lazyScreen(() => import('@/src/screens/vouchers/VoucherDetailScreen'), 'VoucherDetailScreen') },
   StoreDetail: { path: 'stores/:id', title: 'stores.detail', screen: lazyScreen(() => import('@/src/screens/stores/StoreDetailScreen'), 'StoreDetailScreen') },

@@ -17,7 +17,7 @@ export async function enterMember(
 }
 
 /** Needs no network. The member's cache goes, and the guest's shows again. */
-export async function leaveMember(): Promise<void> {
-  const owner = currentOwner();
-  await Promise.all([endMemberSession('signedOut'), owner !== GUEST && forgetOwnersChanges(owner)]);
+export async function leaveMember(owner = currentOwner()): Promise<void> {
+  if (owner === GUEST) return;
+  await Promise.all([endMemberSession('signedOut'), dropOwnersKeys(owner), forgetOwnersChanges(owner)]);
 }

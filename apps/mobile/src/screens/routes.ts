@@ -9,7 +9,7 @@ export type TabParams = {
   MyPage: undefined;
 };
 
-export type SignInReason = 'voucher' | 'expired' | 'quests' | 'rank';
+export type SignInReason = 'voucher' | 'expired' | 'returning' | 'quests' | 'rank';
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -22,6 +22,9 @@ export type StackParams = {
   Rank: undefined;
   ScanReceipt: undefined;
   StoreDetail: { id: string };
+  EditProfile: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
   SignIn: { reason?: SignInReason } | undefined;
 };
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { secrets, storage } from '@/lib/storage';
-import { dropOwnersKeys } from './actionKeys';
 
 export const GUEST = 'guest';
 
@@ -61,12 +60,11 @@ async function eraseMember(): Promise<void> {
   await Promise.all([storage.removeItem('memberId'), secrets.removeItem('memberToken')]);
 }
 
-/** An expired session keeps its unanswered actions' keys, for when the same member signs in again. */
+/** Unanswered actions' keys stay, for when the same member signs in again after an expiry. */
 export async function endMemberSession(cause: 'signedOut' | 'expired'): Promise<void> {
-  const { member } = useSession.getState();
-  if (!member) return;
+  if (!useSession.getState().member) return;
   useSession.setState({ member: null, hasExpired: cause === 'expired' });
-  await Promise.all([eraseMember(), cause === 'signedOut' && dropOwnersKeys(member.id)]);
+  await eraseMember();
 }
 
 export const acknowledgeExpiry = (): void => useSession.setState({ hasExpired: false });

@@ -9,6 +9,14 @@ interface Props extends Omit<InputProps, 'invalid'> {
   hint?: string;
 }
 
+export function FieldNote({ error, hint }: Pick<Props, 'error' | 'hint'>): ReactNode {
+  return (
+    <Text variant="meta" aria-live="polite" className={error ? 'min-h-4 text-danger' : 'min-h-4'}>
+      {error ?? hint}
+    </Text>
+  );
+}
+
 export function Field({ error, hint, ...input }: Props): ReactNode {
   return (
     <View className="gap-1">
@@ -16,9 +24,7 @@ export function Field({ error, hint, ...input }: Props): ReactNode {
         {input.label}
       </Text>
       <Input invalid={Boolean(error)} accessibilityHint={error ?? hint} {...input} />
-      <Text variant="meta" aria-live="polite" className={error ? 'min-h-4 text-danger' : 'min-h-4'}>
-        {error ?? hint}
-      </Text>
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

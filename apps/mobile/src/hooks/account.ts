@@ -1,0 +1,84 @@
+import type {
+  changePassword,
+  editMe,
+  MemberSession,
+  register,
+  resetPassword,
+} from '@loyalty/contract/accounts';
+import { MINUTE_MS, toMs } from '@loyalty/rules/jst';
+import { t } from 'i18next';
+import { isRefusal } from '@/api/Refusal';
+import {
+  deleteMember,
+  patchMe,
+  postRegistration,
+  postReset,
+  postResetRequest,
+  postSignIn,
+  putPassword,
+  type BodyOf,
+  type Credentials,
+} from '@/src/services/account';
+import { serverNow } from '@/src/state/clock';
+import { useRegistration } from '@/src/state/registration';
+import { acknowledgeExpiry, saveMember, useSession } from '@/src/state/session';
+import { notify } from '@/src/state/toast';
+import { enterMember, leaveMember } from './memberSession';
+import { refetchHoldings } from './useKeyedAction';
+import { updateMe } from './useMe';
+
+const CLOCK_SLACK_MS = MINUTE_MS;
+
+async function enter(session: MemberSession, isNew = false): Promise<void> {
+  const { createdAt, nickname } = session.member;
+  const { unansweredSince } = useRegistration.getState();
+  const guestMerged =
+    isNew || (unansweredSince !== null && toMs(createdAt) >= unansweredSince - CLOCK_SLACK_MS);
+  await enterMember(session, { guestMerged });
+  await useRegistration.setState({ unansweredSince: null });
+  notify(t(guestMerged ? 'account.welcome' : 'account.welcomeBack', { nickname }));
+}
+
+export const signIn = async (credentials: Credentials): Promise<void> => enter(await postSignIn(credentials));
+
+export const askForResetCode = postResetRequest;
+
+export const signInByReset = async (form: BodyOf<typeof resetPassword>): Promise<void> =>
+  enter(await postReset(form));
+
+export async function registerGuest(form: BodyOf<typeof register>): Promise<void> {
+  const before = useRegistration.getState();
+  await useRegistration.setState({ unansweredSince: before.unansweredSince ?? serverNow() });
+  try {
+    const { isNew, ...session } = await postRegistration({
+      ...form,
+      deviceId: useSession.getState().deviceId,
+    });
+    await useRegistration.setState(before);
+    await enter(session, isNew);
+  } catch (error) {
+    if (isRefusal(error)) await useRegistration.setState(before);
+    throw error;
+  }
+}
+
+export async function saveProfile(changes: BodyOf<typeof editMe>): Promise<void> {
+  const member = await patchMe(changes);
+  updateMe(() => ({ member }));
+  // A new birth month may have brought its voucher.
+  if (changes.birthMonth) void refetchHoldings();
+}
+
+export async function savePassword(form: BodyOf<typeof changePassword>): Promise<void> {
+  const { token, member } = await putPassword(form);
+  await saveMember(member.id, token);
+}
+
+export async function deleteAccount(): Promise<void> {
+  const { member } = useSession.getState();
+  if (!member) return;
+  await deleteMember(member.token);
+  await leaveMember(member.id);
+  // A refetch may have met the ended token first.
+  acknowledgeExpiry();
+}
