@@ -20,6 +20,8 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${SOURCE_PACKAGES.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // Metro takes its source too. In the compiled build, an animation captures the whole of React Native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     // Its React Native build needs XMLHttpRequest, which jest lacks.
     '^axios$': require.resolve('axios/dist/node/axios.cjs'),
   },

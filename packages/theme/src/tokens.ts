@@ -32,7 +32,7 @@ export const art = {
   bamboo: '#EBD3A0',
   leek: '#A9D173',
   leekDeep: '#5E9B3A',
-  vermilion: '#D8402F',
+  vermilion: '#D33B2A',
   flame: '#FF9A4D',
   gold: '#F5C445',
   goldDeep: '#C98F14',
