@@ -7,6 +7,8 @@ import { ledger } from './ledger/routes';
 import { news } from './news/routes';
 import { members } from './members/routes';
 import { office } from './office/routes';
+import { quests } from './quests/routes';
+import { receipts } from './receipts/routes';
 import { reservations } from './reservations/routes';
 import { redemptions } from './redemptions/routes';
 import { roulette } from './roulette/routes';
@@ -22,6 +24,8 @@ export const FEATURES: readonly Feature[] = [
   news,
   members,
   office,
+  quests,
+  receipts,
   reservations,
   redemptions,
   roulette,

@@ -1,5 +1,7 @@
-import type { Page } from '@loyalty/contract/fields';
-import type { z } from 'zod';
+import { id, instant, type Page } from '@loyalty/contract/fields';
+import { toIso } from '@loyalty/rules/jst';
+import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 /** Where the last page ended, or null for the first page. */
@@ -13,6 +15,18 @@ export function readCursor<Position>(
   } catch {
     throw new Refusal('INVALID_INPUT', { message: 'cursor: use the `next` value of the page before' });
   }
+}
+
+const timeAndId = z.tuple([instant.transform(toIso), id]);
+
+/** The condition for a page of a list that runs latest first, whose positions are `[time, id]`. */
+export function beforeCursor(
+  cursor: string | undefined,
+  timeColumn: string,
+  idColumn: string,
+): RawBuilder<boolean> {
+  const last = readCursor(cursor, timeAndId);
+  return last ? sql`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${last[0]}, ${last[1]})` : sql`true`;
 }
 
 /** `rows` must have been read with a limit of `size + 1`: the extra row shows that there is more. */

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import type { Statement } from '../../platform/database/database';
 import { found, Refusal } from '../../platform/refusal';
 import { chainOf } from '../chain/chain';
+import { runningQuestCount } from '../quests/schedule';
 import { grantMissedBirthday } from './gifts';
 
 type Row = Omit<Member, 'rankStage' | 'authSubject'> & {
@@ -44,7 +45,7 @@ export async function readMe(context: Context, ownerId: string, now: number): Pr
     serverTime: toIso(now),
     recentSpins: spins ?? [],
     streak: latest && latest.spunOn >= addDays(today, -1) ? latest.streak : 0,
-    activeQuestCount: 0,
+    activeQuestCount: await runningQuestCount(context, now),
     pinLockedUntil: pinLockedUntil && toMs(pinLockedUntil) > now ? pinLockedUntil : null,
     member:
       email === null ? null : { ...profile, authSubject: email, rankStage: rankStageOf(profile.skewerTotal) },

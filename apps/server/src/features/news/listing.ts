@@ -1,11 +1,10 @@
-import { id, instant, type Page } from '@loyalty/contract/fields';
+import type { Page } from '@loyalty/contract/fields';
 import type { NewsItem } from '@loyalty/contract/news';
 import type { OfficeNewsItem } from '@loyalty/contract/office/news';
 import { toIso, toMs } from '@loyalty/rules/jst';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
-import { readCursor, toPage } from '../../platform/cursor';
+import { beforeCursor, toPage } from '../../platform/cursor';
 import type { Db, Schema } from '../../platform/database/schema';
 import { PreparedJson } from '../../platform/http/prepared-json';
 import { found } from '../../platform/refusal';
@@ -23,9 +22,8 @@ export const published = (db: Db, now: number): NewsQuery<NewsItem> =>
     .where('publishedAt', '<=', toIso(now));
 
 async function readPage<Row extends NewsItem>(query: NewsQuery<Row>, cursor?: string): Promise<Page<Row>> {
-  const last = readCursor(cursor, z.tuple([instant.transform(toIso), id]));
-  const rest = last ? query.where(sql<boolean>`(published_at, id) < (${last[0]}, ${last[1]})`) : query;
-  const rows = await rest
+  const rows = await query
+    .where(beforeCursor(cursor, 'publishedAt', 'id'))
     .orderBy('publishedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)

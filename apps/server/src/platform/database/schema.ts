@@ -5,6 +5,8 @@ import type { NewsTables } from './tables/news';
 import type { OfficeTables } from './tables/office';
 import type { OwnerTables } from './tables/owners';
 import type { PlatformTables } from './tables/platform';
+import type { QuestTables } from './tables/quests';
+import type { ReceiptTables } from './tables/receipts';
 import type { ReservationTables } from './tables/reservations';
 import type { RedemptionTables } from './tables/redemptions';
 import type { StoreTables } from './tables/stores';
@@ -20,6 +22,8 @@ export type Schema =
   & OfficeTables
   & RedemptionTables
   & NewsTables
+  & QuestTables
+  & ReceiptTables
   & DailyLoopTables;
 
 /** The database, or a transaction on it. */

@@ -22,9 +22,7 @@ create table receipt_entries (
   primary key (owner_id, visited_at, id)
 );
 
-create table receipt_misses (
-  owner_id uuid primary key references owners on delete cascade,
-  count int not null,
-  resets_at timestamptz not null
-);
+alter table members
+  add column receipt_misses int not null default 0,
+  add column receipt_misses_reset_at timestamptz;
 `;
