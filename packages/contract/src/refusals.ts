@@ -25,6 +25,7 @@ export const REFUSALS = {
   EMAIL_UNCONFIRMED: [403, 'Confirm the address with the code that was mailed to it.'],
   CODE_INCORRECT: [403, 'That code is wrong or no longer works.'],
   MAIL_UNAVAILABLE: [409, 'This server cannot send mail.'],
+  LAST_OFFICE_USER: [409, 'The last head-office user cannot be removed.'],
 
   // Redemption
   PIN_INCORRECT: [403, 'PIN incorrect'],

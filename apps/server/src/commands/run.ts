@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import type { Author } from '../platform/changes';
 import { openContext, type Context } from '../platform/context';
 import { openDatabase } from '../platform/database/database';
 import { clusterFolder } from '../platform/database/folder-lock';
@@ -7,6 +8,8 @@ import type { Db } from '../platform/database/schema';
 import { createLog } from '../platform/log';
 import { readSettings, type Settings } from '../platform/settings';
 import { SetupError } from '../platform/setup-error';
+
+export const commandLineAuthor = ({ clock }: Context): Author => ({ actor: 'command line', now: clock() });
 
 /** Opens the database that the environment names for one command, and closes it afterwards. */
 export async function withContext(work: (context: Context) => Promise<void>): Promise<void> {

@@ -1,3 +1,4 @@
 import { mount } from '@/lib/mount';
+import { DeletionPage } from './DeletionPage';
 
-mount(null);
+mount(<DeletionPage />);

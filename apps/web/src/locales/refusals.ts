@@ -22,6 +22,10 @@ const wording = {
     en: 'The email address or the password is wrong.',
   },
   EMAIL_TAKEN: { ja: 'このメールアドレスは登録済みです。', en: 'That email address is already in use.' },
+  LAST_OFFICE_USER: {
+    ja: '最後の本部ユーザーは削除できません。',
+    en: 'The last head-office user must stay.',
+  },
   CODE_TAKEN: { ja: 'この店舗コードは使用されています。', en: 'Another branch has that code.' },
   SHEET_REFUSED: {
     ja: 'エラーがあるため、何も変更していません。',

@@ -1,3 +1,5 @@
+import { changesPage } from './admin/changesPage';
+import { usersPage } from './admin/usersPage';
 import type { ConsolePage } from './consolePage';
 import { drawPage } from './draw/drawPage';
 import { membersPage } from './members/membersPage';
@@ -19,4 +21,6 @@ export const pages: ConsolePage[] = [
   membersPage,
   drawPage,
   reportPage,
+  usersPage,
+  changesPage,
 ];

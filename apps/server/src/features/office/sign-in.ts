@@ -5,7 +5,7 @@ import type { Limit } from '../../platform/limits';
 import { checkPassword } from '../../platform/passwords';
 import { findOfficeUser } from './users';
 
-const FAILED_SIGN_INS: Limit = { name: 'office-sign-in', max: 10, windowMs: 15 * MINUTE_MS };
+export const FAILED_OFFICE_SIGN_INS: Limit = { name: 'office-sign-in', max: 10, windowMs: 15 * MINUTE_MS };
 
 export async function signIn(
   context: Context,
@@ -17,7 +17,7 @@ export async function signIn(
     .selectAll()
     .where('email', '=', email)
     .executeTakeFirst();
-  const account = await checkPassword(context, FAILED_SIGN_INS, known, { email, password }, now);
+  const account = await checkPassword(context, FAILED_OFFICE_SIGN_INS, known, { email, password }, now);
   return {
     token: context.tokens.sign({ role: 'staff', id: account.id, epoch: account.tokenEpoch }, now),
     user: await findOfficeUser(context.db, account.id),

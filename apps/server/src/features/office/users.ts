@@ -6,16 +6,18 @@ import type { Db } from '../../platform/database/schema';
 import { hashPassword } from '../../platform/passwords';
 import { found } from '../../platform/refusal';
 
-export async function findOfficeUser(db: Db, id: string): Promise<OfficeUser> {
-  return found(
-    await db
-      .selectFrom('officeUsers')
-      .leftJoin('stores', 'stores.id', 'storeId')
-      .select(['officeUsers.id', 'email', 'storeId', 'stores.name as storeName', 'officeUsers.createdAt'])
-      .where('officeUsers.id', '=', id)
-      .executeTakeFirst(),
-  );
+export function listUsers(db: Db, id?: string): Promise<OfficeUser[]> {
+  const all = db
+    .selectFrom('officeUsers')
+    .leftJoin('stores', 'stores.id', 'storeId')
+    .select(['officeUsers.id', 'email', 'storeId', 'stores.name as storeName', 'officeUsers.createdAt'])
+    .orderBy('stores.code', (order) => order.asc().nullsFirst())
+    .orderBy('email');
+  return (id ? all.where('officeUsers.id', '=', id) : all).execute();
 }
+
+export const findOfficeUser = async (db: Db, id: string): Promise<OfficeUser> =>
+  found((await listUsers(db, id))[0]);
 
 /** OFFICE_EMAIL and OFFICE_PASSWORD count only while there is no head-office user. Says whether there is one now. */
 export async function ensureFirstOfficeUser({ db, settings, clock }: Context): Promise<boolean> {

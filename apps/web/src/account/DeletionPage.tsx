@@ -1,0 +1,118 @@
+import { deleteMe, type MemberSession, signInMember } from '@loyalty/contract/accounts';
+import { getChain } from '@loyalty/contract/chain';
+import { KEPT_AFTER_DELETION } from '@loyalty/rules/deletion';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { isRefusal, Refused, send } from '@/api/client';
+import { useCall } from '@/api/hooks';
+import { useCallForm } from '@/lib/useCallForm';
+import { useFormat } from '@/lib/useFormat';
+import { useDeletionText } from '@/locales/deletion';
+import { Button, buttonClass } from '@/ui/Button';
+import { Details } from '@/ui/Details';
+import { FormCard } from '@/ui/FormCard';
+import { ErrorNotice, Notice } from '@/ui/Notice';
+import { TextField } from '@/ui/TextField';
+
+function Terms(): ReactNode {
+  const t = useDeletionText();
+  return (
+    <div className="flex flex-col gap-2 rounded-button bg-tile p-3 text-sm text-label">
+      <p>{t('whatGoes')}</p>
+      <p className="font-medium">{t('whatStays')}</p>
+      <ol className="flex list-decimal flex-col gap-1 pl-5 text-quiet">
+        {KEPT_AFTER_DELETION.map((kept) => (
+          <li key={kept}>{t(kept)}</li>
+        ))}
+      </ol>
+    </div>
+  );
+}
+
+function Identify({ onDone }: { onDone: (session: MemberSession) => void }): ReactNode {
+  const t = useDeletionText();
+  const chain = useCall(getChain, {}).data;
+  const form = useCallForm(signInMember, {
+    defaults: { email: '', password: '' },
+    refusalFields: { BAD_CREDENTIALS: 'password' },
+    onDone,
+  });
+  return (
+    <FormCard title={t('title')} lead={t('signInLead')}>
+      <form noValidate onSubmit={form.submit} className="flex flex-col gap-1">
+        <TextField form={form} name="email" label={t('email')} type="email" autoComplete="email" />
+        <TextField
+          form={form}
+          name="password"
+          label={t('password')}
+          type="password"
+          autoComplete="current-password"
+        />
+        <ErrorNotice error={form.failure} />
+        <Button type="submit" className="mt-2" busy={form.formState.isSubmitting}>
+          {t('next')}
+        </Button>
+        {/* The app's web build holds the reset form. */}
+        <a href="/sign-in?reason=forgot" className={buttonClass('plain')}>
+          {t('forgot')}
+        </a>
+      </form>
+      <Terms />
+      {chain?.contact && <p className="text-xs text-quiet">{t('contact', { contact: chain.contact })}</p>}
+    </FormCard>
+  );
+}
+
+function Confirm({ session, onKeep }: { session: MemberSession; onKeep: () => void }): ReactNode {
+  const t = useDeletionText();
+  const format = useFormat();
+  const { token, member } = session;
+  const [wasUnanswered, setWasUnanswered] = useState(false);
+  const deletion = useMutation({
+    mutationFn: () =>
+      send(deleteMe, { token }).catch((error: unknown) => {
+        // The token ends with the account, so an earlier try whose answer was lost did delete it.
+        if (wasUnanswered && isRefusal(error, 'UNAUTHORIZED')) return;
+        if (!(error instanceof Refused)) setWasUnanswered(true);
+        throw error;
+      }),
+  });
+  if (deletion.isSuccess) {
+    return (
+      <FormCard title={t('title')}>
+        <Notice tone="green">{t('deleted')}</Notice>
+      </FormCard>
+    );
+  }
+  return (
+    <FormCard title={t('title')}>
+      <Details
+        rows={[
+          [t('nickname'), member.nickname],
+          [t('email'), member.authSubject],
+          [t('points'), format.number(member.pointBalance)],
+        ]}
+      />
+      <Terms />
+      <ErrorNotice error={deletion.error} />
+      <div className="flex flex-col gap-2">
+        <Button variant="danger" busy={deletion.isPending} onClick={() => deletion.mutate()}>
+          {t('confirm')}
+        </Button>
+        <Button variant="outline" disabled={deletion.isPending} onClick={onKeep}>
+          {t('keep')}
+        </Button>
+      </div>
+    </FormCard>
+  );
+}
+
+/** The token is held in memory alone, so a shared computer keeps nothing. */
+export function DeletionPage(): ReactNode {
+  const [session, setSession] = useState<MemberSession | null>(null);
+  return session ? (
+    <Confirm session={session} onKeep={() => setSession(null)} />
+  ) : (
+    <Identify onDone={setSession} />
+  );
+}
