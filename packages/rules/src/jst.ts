@@ -12,7 +12,7 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const JST_OFFSET_MS = 9 * HOUR_MS;
+export const JST_OFFSET_MS = 9 * HOUR_MS;
 const BUSINESS_DAY_STARTS_MS = 5 * HOUR_MS;
 
 export const toMs = (instant: Instant): number =>

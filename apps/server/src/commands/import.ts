@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 import type { ImportReply, SheetError } from '@loyalty/contract/sheets';
 import { Command } from 'commander';
 import { importStoreSheet } from '../features/stores/import';
+import { importReceiptSheet } from '../features/tills/import';
 import type { Author } from '../platform/changes';
 import type { Context } from '../platform/context';
 import { Refusal } from '../platform/refusal';
 import { SetupError } from '../platform/setup-error';
-import { withContext } from './run';
+import { commandLineAuthor, withContext } from './run';
 
 type Importer = (
   context: Context,
@@ -41,7 +42,7 @@ function sheetCommand(name: string, description: string, importSheet: Importer):
         throw new SetupError(`Cannot read ${file} (${error.code}).`);
       });
       await withContext(async (context) => {
-        const author = { actor: 'command line', now: context.clock() };
+        const author = commandLineAuthor(context);
         try {
           const { created, updated, unchanged, ignoredColumns } = await importSheet(context, author, bytes, {
             dryRun,
@@ -60,4 +61,5 @@ function sheetCommand(name: string, description: string, importSheet: Importer):
 // prettier-ignore
 export const importCommand = new Command('import')
   .description('load a sheet: all of its rows, or with any error, none')
-  .addCommand(sheetCommand('stores', 'add and update branches, by code', importStoreSheet));
+  .addCommand(sheetCommand('stores', 'add and update branches, by code', importStoreSheet))
+  .addCommand(sheetCommand('receipts', 'add receipts from the tills', importReceiptSheet));

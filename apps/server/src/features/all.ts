@@ -13,6 +13,7 @@ import { reservations } from './reservations/routes';
 import { redemptions } from './redemptions/routes';
 import { roulette } from './roulette/routes';
 import { stores } from './stores/routes';
+import { tills } from './tills/routes';
 import { vouchers } from './vouchers/routes';
 
 // prettier-ignore
@@ -30,6 +31,7 @@ export const FEATURES: readonly Feature[] = [
   redemptions,
   roulette,
   stores,
+  tills,
   vouchers,
 ];
 

@@ -42,7 +42,7 @@ export const revokeTillKey = defineCall({
   refusals: ['NOT_FOUND'],
 });
 
-const tillReceipt = z.object({
+export const tillReceipt = z.object({
   code: receiptCode,
   store: line(100).min(1).describe("The branch's code"),
   skewers: z.int().min(0).max(MAX_SKEWERS_PER_RECEIPT),

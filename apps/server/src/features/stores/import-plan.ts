@@ -37,7 +37,7 @@ interface ReadRow {
 const BATCH_ROWS = 50;
 
 const NO_FIELDS = storeFields.partial().parse({});
-const withoutLeadingZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
+export const withoutLeadingZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
 function readRow(sheet: StoreSheet, { row, cells }: SheetRow<StoreField>): ReadRow {
   const fields: Record<string, unknown> = {};

@@ -1,5 +1,5 @@
 import { type StoreField, storeFields } from '@loyalty/contract/office/store-input';
-import type { Wording } from '../../platform/sheets/errors';
+import { EMPTY_CELL, quoteOf, type Wording } from '../../platform/sheets/errors';
 import type { Columns } from '../../platform/sheets/read';
 
 // 備考 and メモ are left out on purpose: they often hold what diners must not see.
@@ -51,7 +51,6 @@ export const NEEDED_FIELDS: StoreField[] = ['code', 'name', 'address', 'lat', 'l
 
 const NUMBER_FIELDS: StoreField[] = ['lat', 'lng', 'bookingSeats'];
 const MULTILINE_FIELDS: StoreField[] = ['hours', 'closed', 'notice'];
-const MAX_QUOTE_LENGTH = 40;
 const MEANS_NONE = /^(?:[-‐-―−ー]|なし|無し?|none|n\/a)?$/i;
 
 function valueOf(field: StoreField, cell: string): string | number | null {
@@ -94,11 +93,10 @@ const EXPECTED: Partial<Record<StoreField, Wording>> = {
 export function readCell(field: StoreField, cell: string): { value: unknown } | { problem: Wording } {
   const result = storeFields.shape[field].safeParse(valueOf(field, cell));
   if (result.success) return { value: result.data };
-  if (!cell)
-    return { problem: { en: 'This cell must not be empty.', ja: '必須項目です。入力してください。' } };
+  if (!cell) return { problem: EMPTY_CELL };
 
   const [issue] = result.error.issues;
-  const quote = [...cell.slice(0, MAX_QUOTE_LENGTH * 2)].slice(0, MAX_QUOTE_LENGTH).join('');
+  const quote = quoteOf(cell);
   const expected = EXPECTED[field];
   if (expected) {
     return {

@@ -29,7 +29,7 @@ export function issueKey(context: Context, author: Author, name: string): Promis
   });
 }
 
-export function revokeKey(context: Context, author: Author, id: string): Promise<object> {
+export function revokeKey(context: Context, author: Author, id: string): Promise<Record<string, never>> {
   return makeChange(context, author, async (tx, record) => {
     const { name } = found(
       await tx

@@ -4,6 +4,17 @@ import { Refusal } from '../refusal';
 
 export type Wording = Record<Language, string>;
 
+const MAX_QUOTE_LENGTH = 40;
+
+export const EMPTY_CELL: Wording = {
+  en: 'This cell must not be empty.',
+  ja: '必須項目です。入力してください。',
+};
+
+/** The start of a cell, for a message. */
+export const quoteOf = (cell: string): string =>
+  [...cell.slice(0, MAX_QUOTE_LENGTH * 2)].slice(0, MAX_QUOTE_LENGTH).join('');
+
 /** An error of a whole row, or with `row` null, of the whole file. */
 export const rowError = (row: number | null, { en, ja }: Wording): SheetError => ({
   row,
