@@ -21,7 +21,7 @@ const shibuya = await storeWithPin(server, { code: '002', name: '渋谷, "南口
 
 const at = (time) => server.setTime(`${time}+09:00`);
 const ask = async (call, query) => server.ok(call, { token: await server.officeToken(), query });
-const rowsOf = (csv) => Papa.parse(csv, { skipEmptyLines: true }).data;
+const rowsOf = (csv) => Papa.parse(csv.replace(/\r\n$/, '')).data;
 const days = (from, to = from) => ({ from, to });
 
 async function redeemAt(time, store) {

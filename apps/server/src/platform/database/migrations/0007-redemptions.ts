@@ -3,7 +3,8 @@ create sequence redemption_serial;
 
 -- The chain's books. A line names no owner, so it stays when an account is deleted.
 create table redemptions (
-  used_at timestamptz not null,
+  -- Milliseconds, like the cursors that page on it.
+  used_at timestamptz(3) not null,
   confirmation_number text not null,
   business_day date not null,
   store_id uuid not null references stores,
