@@ -82,7 +82,8 @@ function zoneOffsetMs(zone: string): number {
 function timeOfDayMs(text: string): number {
   if (!text) return -JST_OFFSET_MS;
   const time = TIME_FORMS.map((form) => form.exec(text)).find(Boolean);
-  if (!time?.groups) return NaN;
+  // 10:30-12:00 is a stay, not a time in a zone twelve hours behind.
+  if (!time?.groups || /^\d\d?:\d\d ?- ?\d\d?:\d\d$/.test(text)) return NaN;
   return clockMs(time.groups) - zoneOffsetMs(text.slice(time[0].length).replace(/[ ()]/g, ''));
 }
 

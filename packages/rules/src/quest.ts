@@ -3,6 +3,8 @@ import { DAY_MS, toMs, type Instant } from './jst';
 export const QUEST_CONDITIONS = ['spinDays', 'draws', 'skewers', 'visits'] as const;
 export type QuestCondition = (typeof QUEST_CONDITIONS)[number];
 
+export const QUEST_PHASES = ['scheduled', 'running', 'ended'] as const;
+
 /** How long after its end a completed quest can still be claimed. */
 export const CLAIM_GRACE_MS = 7 * DAY_MS;
 
@@ -12,7 +14,7 @@ interface Period {
 }
 
 /** A quest runs from `startsAt`, inclusive, to `endsAt`, exclusive. */
-export function questPhase({ startsAt, endsAt }: Period, now: number): 'scheduled' | 'running' | 'ended' {
+export function questPhase({ startsAt, endsAt }: Period, now: number): (typeof QUEST_PHASES)[number] {
   if (now >= toMs(endsAt) || toMs(startsAt) === toMs(endsAt)) return 'ended';
   return now < toMs(startsAt) ? 'scheduled' : 'running';
 }

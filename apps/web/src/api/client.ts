@@ -85,7 +85,10 @@ export function saveFile(file: Blob, name: string): void {
   setTimeout(() => URL.revokeObjectURL(link.href), FILE_TIMEOUT_MS);
 }
 
+export const fetchFile = async <C extends Call>(call: C, input: Input<C>): Promise<Blob> =>
+  (await request(call, input)).blob();
+
 /** A plain link cannot carry the token, so the file is fetched and then handed to the browser. */
 export async function download<C extends Call>(call: C, input: Input<C>, name: string): Promise<void> {
-  saveFile(await (await request(call, input)).blob(), name);
+  saveFile(await fetchFile(call, input), name);
 }

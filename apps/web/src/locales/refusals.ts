@@ -39,6 +39,12 @@ const wording = {
   STILL_USABLE: { ja: 'このお食事券はまだ使えます。', en: 'That voucher can still be used.' },
   ALREADY_REPLACED: { ja: 'すでに再発行されています。', en: 'That voucher has already been replaced.' },
   TIER_EMPTY: { ja: '各等級に賞品が1つ以上必要です。', en: 'Each tier must keep at least one prize.' },
+  IMAGE_UNREADABLE: {
+    ja: 'JPEG・PNG・WebPの画像を選んでください。',
+    en: 'Choose a JPEG, PNG or WebP picture.',
+  },
+  IMAGE_TOO_LARGE: { ja: '画像の画素数が多すぎます。', en: 'The picture has too many pixels.' },
+  IMAGE_GONE: { ja: '画像をもう一度選択してください。', en: 'Choose the picture again.' },
   SLOT_UNAVAILABLE: { ja: 'この時間はご予約いただけません。', en: 'That time cannot be booked.' },
   RESERVATION_SETTLED: { ja: 'このご予約は変更できません。', en: 'This booking can no longer be changed.' },
   ALREADY_BOOKED: {

@@ -9,6 +9,9 @@ export const MAX_IMAGE_MEGAPIXELS = 50;
 export const officeNewsItem = newsItem.extend({ withdrawn: z.boolean() });
 export type OfficeNewsItem = z.output<typeof officeNewsItem>;
 
+const listedNewsItem = officeNewsItem.extend({ state: z.enum(['scheduled', 'published', 'withdrawn']) });
+export type ListedNewsItem = z.output<typeof listedNewsItem>;
+
 const newsInput = z.object({
   category: newsCategory,
   title: line(200).min(1),
@@ -33,7 +36,7 @@ export const listOfficeNews = defineCall({
   access: 'office',
   summary: 'All news, with what is scheduled or withdrawn, latest first',
   query: cursorQuery,
-  reply: pageOf(officeNewsItem),
+  reply: pageOf(listedNewsItem),
 });
 
 export const addNews = defineCall({

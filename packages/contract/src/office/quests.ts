@@ -1,3 +1,4 @@
+import { QUEST_PHASES } from '@loyalty/rules/quest';
 import { z } from 'zod';
 import { defineCall } from '../call';
 import { cursorQuery, idParams, instant, line, pageOf } from '../fields';
@@ -18,13 +19,16 @@ const questInput = z
   });
 export type QuestInput = z.output<typeof questInput>;
 
+const listedQuest = quest.extend({ phase: z.enum(QUEST_PHASES) });
+export type ListedQuest = z.output<typeof listedQuest>;
+
 export const listOfficeQuests = defineCall({
   method: 'GET',
   path: '/office/quests',
   access: 'office',
   summary: 'Every quest, latest end first',
   query: cursorQuery,
-  reply: pageOf(quest),
+  reply: pageOf(listedQuest),
 });
 
 export const addQuest = defineCall({

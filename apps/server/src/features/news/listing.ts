@@ -1,6 +1,6 @@
 import type { Page } from '@loyalty/contract/fields';
 import type { NewsItem } from '@loyalty/contract/news';
-import type { OfficeNewsItem } from '@loyalty/contract/office/news';
+import type { ListedNewsItem, OfficeNewsItem } from '@loyalty/contract/office/news';
 import { toIso, toMs } from '@loyalty/rules/jst';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -58,5 +58,12 @@ export function newsPage(
 export const publishedItem = async (db: Db, itemId: string, now: number): Promise<NewsItem> =>
   found(await published(db, now).where('id', '=', itemId).executeTakeFirst());
 
-export const officeNewsPage = (db: Db, cursor?: string): Promise<Page<OfficeNewsItem>> =>
-  readPage(db.selectFrom('news').select([...NEWS_FIELDS, 'withdrawn']), cursor);
+function stateOf({ withdrawn, publishedAt }: OfficeNewsItem, now: number): ListedNewsItem['state'] {
+  if (withdrawn) return 'withdrawn';
+  return toMs(publishedAt) > now ? 'scheduled' : 'published';
+}
+
+export async function officeNewsPage(db: Db, now: number, cursor?: string): Promise<Page<ListedNewsItem>> {
+  const { items, next } = await readPage(db.selectFrom('news').select([...NEWS_FIELDS, 'withdrawn']), cursor);
+  return { items: items.map((item) => ({ ...item, state: stateOf(item, now) })), next };
+}

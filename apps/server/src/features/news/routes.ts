@@ -28,7 +28,7 @@ export const news: Feature = {
       return bytes;
     });
 
-    api.on(listOfficeNews, ({ query }) => officeNewsPage(db, query.cursor));
+    api.on(listOfficeNews, ({ query, now }) => officeNewsPage(db, now, query.cursor));
     api.on(addNews, ({ author, body }) => addItem(context, author, body));
     api.on(editNews, ({ author, params, body }) => editItem(context, author, params.id, body));
     api.on(uploadNewsImage, ({ body, now }) => saveImage(db, body, now));

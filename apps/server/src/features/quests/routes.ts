@@ -13,7 +13,7 @@ export const quests: Feature = {
     }));
     api.on(claimQuest, (attempt) => claim(context, attempt, attempt.params.id));
 
-    api.on(listOfficeQuests, ({ query }) => officeQuestPage(context.db, query.cursor));
+    api.on(listOfficeQuests, ({ query, now }) => officeQuestPage(context.db, now, query.cursor));
     api.on(addQuest, ({ author, body }) => createQuest(context, author, body));
     api.on(endQuest, ({ author, params }) => finishQuest(context, author, params.id));
   },

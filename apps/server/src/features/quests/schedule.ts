@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@loyalty/contract/fields';
-import type { QuestInput } from '@loyalty/contract/office/quests';
+import type { ListedQuest, QuestInput } from '@loyalty/contract/office/quests';
 import type { Quest } from '@loyalty/contract/quests';
 import { toIso } from '@loyalty/rules/jst';
 import { questPhase } from '@loyalty/rules/quest';
@@ -24,7 +24,7 @@ export async function runningQuestCount({ cache, db }: Context, now: number): Pr
   return periods.filter((period) => questPhase(period, now) === 'running').length;
 }
 
-export async function officeQuestPage(db: Db, cursor?: string): Promise<Page<Quest>> {
+export async function officeQuestPage(db: Db, now: number, cursor?: string): Promise<Page<ListedQuest>> {
   const rows = await db
     .selectFrom('quests')
     .selectAll()
@@ -33,7 +33,8 @@ export async function officeQuestPage(db: Db, cursor?: string): Promise<Page<Que
     .orderBy('id', 'desc')
     .limit(PAGE_SIZE + 1)
     .execute();
-  return toPage(rows, PAGE_SIZE, (row) => [row.endsAt, row.id]);
+  const quests = rows.map((quest) => ({ ...quest, phase: questPhase(quest, now) }));
+  return toPage(quests, PAGE_SIZE, (row) => [row.endsAt, row.id]);
 }
 
 export function createQuest(context: Context, author: Author, input: QuestInput): Promise<Quest> {

@@ -9,11 +9,14 @@ import { ErrorNotice } from '@/ui/Notice';
 interface Props<V extends FieldValues> extends DialogProps {
   form: CallForm<V>;
   submitLabel?: string;
+  /** Holds the save back, as while a file is on its way. */
+  waiting?: boolean;
 }
 
 export function FormDialog<V extends FieldValues>({
   form,
   submitLabel,
+  waiting,
   onClose,
   children,
   ...dialog
@@ -32,7 +35,7 @@ export function FormDialog<V extends FieldValues>({
           <Button variant="outline" onClick={close}>
             {t('cancel')}
           </Button>
-          <Button type="submit" busy={isSubmitting}>
+          <Button type="submit" busy={isSubmitting || waiting}>
             {submitLabel ?? t('save')}
           </Button>
         </DialogButtons>

@@ -1,0 +1,81 @@
+import { addTillKey, revokeTillKey, type TillKey } from '@loyalty/contract/office/tills';
+import { Copy } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { useAction } from '@/api/hooks';
+import { useCallForm } from '@/lib/useCallForm';
+import { useCommonText } from '@/locales/common';
+import { useTillsText } from '@/locales/tills';
+import { Button } from '@/ui/Button';
+import { ConfirmDialog, Dialog, DialogButtons } from '@/ui/Dialog';
+import { Field } from '@/ui/Field';
+import { Notice } from '@/ui/Notice';
+import { TextField } from '@/ui/TextField';
+import { FormDialog } from '../components/FormDialog';
+
+function NewKey({ name, secret, onClose }: { name: string; secret: string; onClose: () => void }): ReactNode {
+  const t = useTillsText();
+  const [isCopied, setCopied] = useState(false);
+  return (
+    <Dialog title={name} onClose={onClose}>
+      <Notice tone="amber">{t('shownOnce')}</Notice>
+      <Field label={t('key')} hint={isCopied ? t('copied') : undefined}>
+        {(control) => (
+          <textarea
+            {...control}
+            readOnly
+            rows={2}
+            value={secret}
+            className={`${control.className} resize-none break-all font-mono`}
+            onFocus={({ target }) => target.select()}
+          />
+        )}
+      </Field>
+      <DialogButtons>
+        {/* A page served without TLS has no clipboard. The key is selected, ready for the keyboard. */}
+        {isSecureContext && (
+          <Button
+            variant="outline"
+            icon={Copy}
+            onClick={() => navigator.clipboard.writeText(secret).then(() => setCopied(true))}
+          >
+            {t('copy')}
+          </Button>
+        )}
+        <Button onClick={onClose}>{t('finish')}</Button>
+      </DialogButtons>
+    </Dialog>
+  );
+}
+
+export function IssueDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const t = useTillsText();
+  const [issued, setIssued] = useState<{ name: string; key: string } | null>(null);
+  const form = useCallForm(addTillKey, { defaults: { name: '' }, onDone: setIssued });
+  if (issued) return <NewKey name={issued.name} secret={issued.key} onClose={onClose} />;
+  return (
+    <FormDialog title={t('issue')} submitLabel={t('issueNow')} form={form} onClose={onClose}>
+      <TextField form={form} name="name" label={t('name')} hint={t('nameHint')} />
+    </FormDialog>
+  );
+}
+
+export function RevokeDialog({ till, onClose }: { till: TillKey; onClose: () => void }): ReactNode {
+  const t = useTillsText();
+  const action = useAction(revokeTillKey, {
+    showsError: true,
+    done: useCommonText()('saved'),
+    onDone: onClose,
+  });
+  return (
+    <ConfirmDialog
+      danger
+      title={t('revokeTitle', { name: till.name })}
+      confirmLabel={t('revokeNow')}
+      action={action}
+      onConfirm={() => action.mutate({ params: till })}
+      onClose={onClose}
+    >
+      {t('revokeLead')}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,109 @@
+import { importReceipts, listTillKeys, type TillKey } from '@loyalty/contract/office/tills';
+import { Plus, ReceiptText, Upload } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+import { Link, Route, Switch } from 'wouter';
+import { useCall } from '@/api/hooks';
+import { useFormat } from '@/lib/useFormat';
+import { useTillsText } from '@/locales/tills';
+import { Badge } from '@/ui/Badge';
+import { Button, buttonClass } from '@/ui/Button';
+import { Loaded } from '@/ui/Loaded';
+import { LongTable } from '../components/LongTable';
+import { Page } from '../components/Page';
+import { SheetImport } from '../components/SheetImport';
+import type { Column } from '../components/Table';
+import type { ConsolePage } from '../consolePage';
+import { IssueDialog, RevokeDialog } from './KeyDialogs';
+
+function TillKeys(): ReactNode {
+  const t = useTillsText();
+  const format = useFormat();
+  const query = useCall(listTillKeys, {});
+  const [isIssuing, setIssuing] = useState(false);
+  const [revoking, setRevoking] = useState<TillKey | null>(null);
+  const columns: Column<TillKey>[] = [
+    { heading: t('name'), cell: ({ name }) => <span className="font-medium">{name}</span> },
+    { heading: t('issuedAt'), cell: ({ createdAt }) => format.dateTime(createdAt) },
+    {
+      heading: t('state'),
+      cell: ({ revokedAt }) => (
+        <Badge tone={revokedAt ? 'grey' : 'green'}>{t(revokedAt ? 'revoked' : 'active')}</Badge>
+      ),
+    },
+    {
+      heading: t('actions'),
+      kind: 'actions',
+      cell: (till) =>
+        !till.revokedAt && (
+          <Button variant="plain" onClick={() => setRevoking(till)}>
+            {t('revoke')}
+          </Button>
+        ),
+    },
+  ];
+  return (
+    <Page
+      title={t('title')}
+      lead={t('lead')}
+      actions={
+        <>
+          <Link href="/tills/import" className={buttonClass('outline')}>
+            <Upload size={18} />
+            {t('import')}
+          </Link>
+          <Button icon={Plus} onClick={() => setIssuing(true)}>
+            {t('issue')}
+          </Button>
+        </>
+      }
+    >
+      <Loaded query={query}>
+        {({ items }) => (
+          <LongTable
+            label={t('title')}
+            columns={columns}
+            rows={items}
+            rowKey={({ id }) => id}
+            empty={t('none')}
+          />
+        )}
+      </Loaded>
+      {isIssuing && <IssueDialog onClose={() => setIssuing(false)} />}
+      {revoking && <RevokeDialog till={revoking} onClose={() => setRevoking(null)} />}
+    </Page>
+  );
+}
+
+function ReceiptImport(): ReactNode {
+  const t = useTillsText();
+  return (
+    <Page title={t('import')} back="/tills">
+      <SheetImport
+        call={importReceipts}
+        help={
+          <>
+            <p>{t('importColumns')}</p>
+            <p>{t('importWarning')}</p>
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+function Tills(): ReactNode {
+  return (
+    <Switch>
+      <Route path="/tills/import" component={ReceiptImport} />
+      <Route component={TillKeys} />
+    </Switch>
+  );
+}
+
+export const tillsPage: ConsolePage = {
+  path: '/tills',
+  title: { ja: 'レジ連携', en: 'Tills' },
+  icon: ReceiptText,
+  group: 'groupBranches',
+  component: Tills,
+};
