@@ -13,7 +13,7 @@ const PURPOSES = ['confirm', 'reset'] as const;
 export type CodePurpose = (typeof PURPOSES)[number];
 
 /** A right code, to be used up in the transaction that it allows. */
-interface Proof {
+export interface Proof {
   addressHash: string;
   codeHash: string;
 }

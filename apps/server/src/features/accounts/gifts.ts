@@ -1,7 +1,8 @@
-import { birthdayMonthAt } from '@loyalty/rules/birthday';
+import { birthdayMonthAt, isBirthdayDue } from '@loyalty/rules/birthday';
 import { mailboxOf } from '@loyalty/rules/text';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import type { Statement } from '../../platform/database/database';
 import type { Db } from '../../platform/database/schema';
 import { JOB_BATCH, type Job } from '../../platform/jobs';
 import { keyedHash } from '../../platform/secret';
@@ -72,6 +73,17 @@ export const grantMissedBirthday = (context: Context, ownerId: string, now: numb
     await tx.selectFrom('owners').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
     await grantBirthdays(context, tx, [ownerId], now);
   });
+
+const BIRTHDAY: Statement = {
+  name: 'birthday',
+  text: 'select birth_month as "birthMonth", birthday_year as "birthdayYear" from members where owner_id = $1',
+};
+
+/** Call it before listing a member's vouchers, since the night's job runs hours after the month begins. */
+export async function grantBirthdayIfDue(context: Context, ownerId: string, now: number): Promise<void> {
+  const [member] = await context.run<{ birthMonth: number; birthdayYear: number }>(BIRTHDAY, [ownerId]);
+  if (member && isBirthdayDue(member, now)) await grantMissedBirthday(context, ownerId, now);
+}
 
 /** A member who is busy just then is skipped, and gets the voucher on opening the app or the next night. */
 export const grantMonthsBirthdays: Job = {

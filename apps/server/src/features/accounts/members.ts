@@ -1,4 +1,5 @@
 import type { MemberSession } from '@loyalty/contract/accounts';
+import type { RefusalCode } from '@loyalty/contract/refusals';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/schema';
 import { Refusal } from '../../platform/refusal';
@@ -27,14 +28,18 @@ export async function findAccount(
 }
 
 /** Every write locks the owner before any other row, so that no two can deadlock. */
-export async function lockOwner(tx: Db, { ownerId, tokenEpoch }: Owner): Promise<void> {
+export async function lockOwner(
+  tx: Db,
+  { ownerId, tokenEpoch }: Owner,
+  ifChanged: RefusalCode = 'UNAUTHORIZED',
+): Promise<void> {
   await tx
     .selectFrom('owners')
     .select('id')
     .where('id', '=', ownerId)
     .where('tokenEpoch', '=', tokenEpoch)
     .forUpdate()
-    .executeTakeFirstOrThrow(() => new Refusal('UNAUTHORIZED'));
+    .executeTakeFirstOrThrow(() => new Refusal(ifChanged));
 }
 
 export async function sessionOf(context: Context, owner: Owner, now: number): Promise<MemberSession> {

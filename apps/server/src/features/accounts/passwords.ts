@@ -2,14 +2,13 @@ import type { MemberSession } from '@loyalty/contract/accounts';
 import type { Language } from '@loyalty/rules/format';
 import { MINUTE_MS } from '@loyalty/rules/jst';
 import type { Context } from '../../platform/context';
-import type { Db } from '../../platform/database/schema';
 import { forgetTries, type Limit } from '../../platform/limits';
 import { deliverMail } from '../../platform/mail/mail';
 import { checkPassword, hashPassword } from '../../platform/passwords';
 import { Refusal } from '../../platform/refusal';
 import type { Owner } from '../../platform/sessions';
 import { codeMail } from './code-mail';
-import { consumeCode, forgetCodes, issueCode, tryCode } from './codes';
+import { consumeCode, forgetCodes, issueCode, tryCode, type Proof } from './codes';
 import { findAccount, lockOwner, sessionOf, type Account } from './members';
 
 export const FAILED_SIGN_INS: Limit = { name: 'member-sign-in', max: 10, windowMs: 15 * MINUTE_MS };
@@ -23,19 +22,19 @@ export async function signIn(
   return sessionOf(context, await checkPassword(context, FAILED_SIGN_INS, account, credentials, now), now);
 }
 
-/** Ends every earlier token and code. `authorize` may refuse, in the same transaction. */
+/** Ends every earlier token and code. A reset's code is used up in the same transaction. */
 async function replacePassword(
   context: Context,
   account: Account,
   password: string,
-  authorize?: (tx: Db) => Promise<void>,
+  proof?: Proof,
 ): Promise<Owner> {
   const { ownerId, email } = account;
   const passwordHash = await hashPassword(password);
   const tokenEpoch = account.tokenEpoch + 1;
   await context.db.transaction().execute(async (tx) => {
-    await lockOwner(tx, account);
-    await authorize?.(tx);
+    await lockOwner(tx, account, proof ? 'CODE_INCORRECT' : 'UNAUTHORIZED');
+    if (proof && !(await consumeCode(tx, proof))) throw new Refusal('CODE_INCORRECT');
     await tx.updateTable('owners').set({ tokenEpoch }).where('id', '=', ownerId).execute();
     await tx.updateTable('members').set({ passwordHash }).where('ownerId', '=', ownerId).execute();
     await forgetCodes(context, tx, email);
@@ -83,8 +82,5 @@ export async function resetByCode(
   const proof = await tryCode(context, 'reset', form, now);
   const account = proof && (await findAccount(context.db, 'email', form.email));
   if (!account) throw new Refusal('CODE_INCORRECT');
-  const owner = await replacePassword(context, account, form.password, async (tx) => {
-    if (!(await consumeCode(tx, proof))) throw new Refusal('CODE_INCORRECT');
-  });
-  return sessionOf(context, owner, now);
+  return sessionOf(context, await replacePassword(context, account, form.password, proof), now);
 }

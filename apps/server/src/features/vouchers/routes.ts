@@ -2,6 +2,7 @@ import { addTemplate, editTemplate, listTemplates } from '@loyalty/contract/offi
 import { getVoucher, listVouchers } from '@loyalty/contract/vouchers';
 import type { Feature } from '../../platform/feature';
 import { found } from '../../platform/refusal';
+import { grantBirthdayIfDue } from '../accounts/gifts';
 import { expireVouchers } from './expiry';
 import { allTemplates, saveTemplate } from './templates';
 import { findVoucher, voucherPage } from './wallet';
@@ -9,7 +10,10 @@ import { findVoucher, voucherPage } from './wallet';
 export const vouchers: Feature = {
   jobs: [expireVouchers],
   routes(api, context) {
-    api.on(listVouchers, ({ owner, now, query }) => voucherPage(context, owner.ownerId, now, query.cursor));
+    api.on(listVouchers, async ({ owner, now, query }) => {
+      if (owner.isMember) await grantBirthdayIfDue(context, owner.ownerId, now);
+      return voucherPage(context, owner.ownerId, now, query.cursor);
+    });
     api.on(getVoucher, async ({ owner, params, now }) =>
       found(await findVoucher(context, owner.ownerId, params.id, now)),
     );
