@@ -11,6 +11,11 @@ export class Refusal extends Error {
     this.code = body.code;
     this.details = body;
   }
+
+  /** For `RATE_LIMITED`. */
+  get minutesToWait(): number {
+    return Math.ceil(Number(this.details.retryAfterSeconds ?? 60) / 60);
+  }
 }
 
 export const isRefusal = (error: unknown, ...codes: RefusalCode[]): error is Refusal =>

@@ -25,7 +25,7 @@ export const TABS: Record<keyof TabParams, Entry & { icon: IconName }> = {
 };
 
 // prettier-ignore
-export const STACK: Partial<Record<keyof StackParams, Entry>> = {
+export const STACK: Record<Exclude<keyof StackParams, 'Tabs'>, Entry> = {
   Roulette: { path: 'roulette', title: 'roulette.title', screen: RouletteScreen },
   DrawRules: { path: 'draw/rules', title: 'draw.rules', screen: lazyScreen(() => import('@/src/screens/draw/DrawRulesScreen'), 'DrawRulesScreen') },
   SignIn: { path: 'sign-in', title: 'account.title', screen: lazyScreen(() => import('@/src/screens/account/SignInScreen'), 'SignInScreen') },
@@ -34,5 +34,9 @@ export const STACK: Partial<Record<keyof StackParams, Entry>> = {
   Privacy: { path: 'privacy', title: 'privacy.title', screen: lazyScreen(() => import('@/src/screens/myPage/PrivacyScreen'), 'PrivacyScreen') },
   PointHistory: { path: 'points', title: 'points.history', screen: lazyScreen(() => import('@/src/screens/points/PointHistoryScreen'), 'PointHistoryScreen') },
   VoucherDetail: { path: 'vouchers/:id', title: 'vouchers.title', screen: lazyScreen(() => import('@/src/screens/vouchers/VoucherDetailScreen'), 'VoucherDetailScreen') },
+  NewsDetail: { path: 'news/:id', title: 'common.tabNews', screen: lazyScreen(() => import('@/src/screens/news/NewsDetailScreen'), 'NewsDetailScreen') },
+  Quests: { path: 'quests', title: 'home.quests', screen: lazyScreen(() => import('@/src/screens/quests/QuestsScreen'), 'QuestsScreen') },
+  Rank: { path: 'rank', title: 'rank.title', screen: lazyScreen(() => import('@/src/screens/rank/RankScreen'), 'RankScreen') },
+  ScanReceipt: { path: 'rank/scan', title: 'rank.scan', screen: lazyScreen(() => import('@/src/screens/rank/ScanReceiptScreen'), 'ScanReceiptScreen') },
   StoreDetail: { path: 'stores/:id', title: 'stores.detail', screen: lazyScreen(() => import('@/src/screens/stores/StoreDetailScreen'), 'StoreDetailScreen') },
 };

@@ -3,8 +3,11 @@ import { common } from './locales/common';
 import { draw } from './locales/draw';
 import { home } from './locales/home';
 import { myPage } from './locales/myPage';
+import { news } from './locales/news';
 import { points } from './locales/points';
 import { privacy } from './locales/privacy';
+import { quests } from './locales/quests';
+import { rank } from './locales/rank';
 import { redeem } from './locales/redeem';
 import { roulette } from './locales/roulette';
 import { stores } from './locales/stores';
@@ -16,8 +19,11 @@ export const areas = {
   draw,
   home,
   myPage,
+  news,
   points,
   privacy,
+  quests,
+  rank,
   redeem,
   roulette,
   stores,

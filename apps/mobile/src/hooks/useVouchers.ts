@@ -5,7 +5,7 @@ import { fetchVoucher, fetchVouchers } from '@/src/services/vouchers';
 import { currentOwner, useOwner } from '@/src/state/session';
 import { cacheKeys } from './cache/cacheKeys';
 import { queryClient } from './cache/queryClient';
-import { usePagedQuery, type PagedQuery } from './cache/usePagedQuery';
+import { loadedItem, usePagedQuery, type PagedQuery } from './cache/usePagedQuery';
 
 type VoucherPages = InfiniteData<Page<Voucher>>;
 
@@ -19,11 +19,7 @@ export function useVoucher(id: string): UseQueryResult<Voucher> {
     queryKey: cacheKeys.voucher(owner, id),
     queryFn: () => fetchVoucher(id),
     staleTime: 0,
-    initialData: () =>
-      queryClient
-        .getQueryData<VoucherPages>(cacheKeys.vouchers(owner))
-        ?.pages.flatMap((page) => page.items)
-        .find((voucher) => voucher.id === id),
+    initialData: () => loadedItem<Voucher>(cacheKeys.vouchers(owner), id),
   });
 }
 

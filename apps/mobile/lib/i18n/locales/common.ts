@@ -27,9 +27,6 @@ export const common = {
   points_one: { en: '{{count}} point', ja: '{{count}}ポイント' },
   points_other: { en: '{{count}} points', ja: '{{count}}ポイント' },
   pointUnit: { en: 'pt', ja: 'pt' },
-  noNews: { en: 'No news yet', ja: 'お知らせはまだありません' },
-  newsEvent: { en: 'Event', ja: 'イベント' },
-  newsMenu: { en: 'New menu', ja: '新メニュー' },
 
   stage1: { en: 'Little Bite', ja: 'ひよっこ串' },
   stage2: { en: 'Apprentice', ja: '見習い串' },

@@ -5,6 +5,7 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { queryClient } from './queryClient';
 
 export interface PagedQuery<Item> {
   /** `query.data` is the items of every page loaded so far. */
@@ -14,6 +15,12 @@ export interface PagedQuery<Item> {
 }
 
 const allItems = <Item>(data: InfiniteData<Page<Item>>): Item[] => data.pages.flatMap((page) => page.items);
+
+/** One item of a paged list, if a page that holds it has been loaded. */
+export function loadedItem<Item extends { id: string }>(queryKey: QueryKey, id: string): Item | undefined {
+  const list = queryClient.getQueryData<InfiniteData<Page<Item>>>(queryKey);
+  return list && allItems(list).find((item) => item.id === id);
+}
 
 export function usePagedQuery<Item>(
   queryKey: QueryKey,

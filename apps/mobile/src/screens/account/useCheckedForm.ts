@@ -32,8 +32,7 @@ export interface CheckedForm<Values extends FieldValues> extends Pick<
 
 export function notifyError(error: unknown): void {
   if (!isRefusal(error, 'RATE_LIMITED')) return notifyFailure();
-  const minutes = Math.ceil(Number(error.details.retryAfterSeconds ?? 60) / 60);
-  notify(t('account.tooManyTries', { minutes }), 'error');
+  notify(t('account.tooManyTries', { minutes: error.minutesToWait }), 'error');
 }
 
 /** A form that is checked by one of the contract's own schemas. */

@@ -1,8 +1,8 @@
+import { radii } from '@loyalty/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/atoms/Badge/Badge';
 import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { ListFrame } from '@/components/molecules/ListFrame/ListFrame';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows/SkeletonRows';
@@ -10,14 +10,14 @@ import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
-import { useFormat } from '@/lib/format';
 import { useNews } from '@/src/hooks/useNews';
+import { NewsByline, NewsPicture } from '../news/parts';
 
 const SHOWN = 3;
+const THUMBNAIL = { width: 72, height: 56, borderRadius: radii.field };
 
 export function LatestNews(): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const { query } = useNews();
   return (
@@ -35,7 +35,7 @@ export function LatestNews(): ReactNode {
       <Loaded query={query} skeleton={<SkeletonRows count={SHOWN} />}>
         {(news) => (
           <ListFrame>
-            {news.length === 0 && <EmptyState message={t('common.noNews')} />}
+            {news.length === 0 && <EmptyState message={t('news.none')} />}
             {news.slice(0, SHOWN).map((item) => (
               <Touchable
                 key={item.id}
@@ -43,17 +43,12 @@ export function LatestNews(): ReactNode {
                 className="flex-row items-center gap-3 px-4 py-3"
               >
                 <View className="flex-1 gap-1.5">
-                  <View className="flex-row flex-wrap items-center gap-2">
-                    <Badge
-                      tone={item.category === 'event' ? 'pink' : 'amber'}
-                      label={t(item.category === 'event' ? 'common.newsEvent' : 'common.newsMenu')}
-                    />
-                    <Text variant="meta">{format.day(item.publishedAt)}</Text>
-                  </View>
+                  <NewsByline item={item} isShort />
                   <Text variant="row" numberOfLines={2} className="font-medium">
                     {item.title}
                   </Text>
                 </View>
+                <NewsPicture item={item} style={THUMBNAIL} />
               </Touchable>
             ))}
           </ListFrame>

@@ -1,14 +1,15 @@
 import type { Member } from '@loyalty/contract/owner';
-import { art, colors } from '@loyalty/theme/tokens';
+import { colors } from '@loyalty/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
-import { Mascot, stageName } from '@/components/atoms/Mascot/Mascot';
+import { stageName } from '@/components/atoms/Mascot/Mascot';
 import { PointFigure } from '@/components/atoms/PointFigure/PointFigure';
 import { Waves } from '@/components/atoms/Waves/Waves';
 import { DrawProgress } from '@/components/molecules/DrawProgress/DrawProgress';
+import { MascotMoon } from '@/components/molecules/MascotMoon/MascotMoon';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
@@ -25,8 +26,6 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
   const moon = useWindowDimensions().width < 360 ? 104 : 128;
   const stage = member?.rankStage ?? 1;
   const name = t(stageName(stage));
-  // The early stages stand low in their square, so they are drawn larger to fill the moon.
-  const mascotSize = moon * (1.36 - stage * 0.06);
 
   return (
     <View className="overflow-hidden rounded-dialog">
@@ -58,14 +57,7 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
           onPress={() => navigation.navigate('Rank')}
           className="max-w-[50%] items-center"
         >
-          <View
-            className="items-center justify-end rounded-full"
-            style={{ width: moon, height: moon, backgroundColor: art.shine }}
-          >
-            <View className="absolute bottom-[6px]">
-              <Mascot stage={stage} size={mascotSize} mood={hasSpun ? 'joy' : 'smile'} />
-            </View>
-          </View>
+          <MascotMoon stage={stage} size={moon} mood={hasSpun ? 'joy' : 'smile'} />
           <Badge tone="purple" label={name} className="-mt-2 self-center" />
         </Touchable>
       </View>

@@ -1,0 +1,64 @@
+import type { NewsItem } from '@loyalty/contract/news';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
+import { Loaded } from '@/components/organisms/Loaded/Loaded';
+import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
+import { Button } from '@/components/ui/Button/Button';
+import { Text } from '@/components/ui/Text/Text';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
+import { useNewsItem } from '@/src/hooks/useNews';
+import type { ScreenProps } from '../routes';
+import { CARD_RATIO, NewsByline, NewsPicture } from './parts';
+
+function Article({ item }: { item: NewsItem }): ReactNode {
+  // The list crops a poster. Here it is shown whole.
+  const [aspectRatio, setAspectRatio] = useState(CARD_RATIO);
+  return (
+    <View className="overflow-hidden rounded-card border border-border bg-surface">
+      <View className="gap-2 p-4">
+        <NewsByline item={item} />
+        <Text role="heading" variant="heading">
+          {item.title}
+        </Text>
+      </View>
+      <NewsPicture
+        item={item}
+        style={item.imageUrl ? { aspectRatio } : { height: 36 }}
+        onLoad={setAspectRatio}
+      />
+      <Text selectable variant="paragraph" className="p-4 text-base leading-7">
+        {item.body}
+      </Text>
+    </View>
+  );
+}
+
+export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const query = useNewsItem(route.params.id);
+  return (
+    <ScreenFrame header={!isOnline && query.data && <OfflineBanner />}>
+      <Loaded query={query}>
+        {(item) =>
+          item ? (
+            <Article key={item.id} item={item} />
+          ) : (
+            <EmptyState message={t('news.gone')}>
+              <Button
+                variant="outline"
+                label={t('news.seeAll')}
+                onPress={() => navigation.navigate('Tabs', { screen: 'News' }, { pop: true })}
+              />
+            </EmptyState>
+          )
+        }
+      </Loaded>
+    </ScreenFrame>
+  );
+}
