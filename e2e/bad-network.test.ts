@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { balanceOnHome, button, openTab, seesButton } from './support/app';
+import { balanceOnHome, button, loseNextReply, openTab, seesButton } from './support/app';
 import { sees, useStage } from './support/stage';
 
 const { server, open } = await useStage();
@@ -14,10 +14,6 @@ async function openWith(points, path = '/') {
     );
   return { page, ledger };
 }
-
-/** The server gets the next such call and acts on it, but the phone never hears. */
-const loseNextReply = (page, path) =>
-  page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 const cacheHolds = (page, text) =>
   page.waitForFunction((part) => sessionStorage.getItem('cache')?.includes(part), text);

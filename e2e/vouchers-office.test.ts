@@ -4,22 +4,20 @@ import { expect, test } from 'vitest';
 import { storeWithPin, tryRedeem, voucherHolder } from '../apps/server/test/redemptions';
 import { branchSignIn } from '../apps/server/test/reservations';
 import { addTestStore } from '../apps/server/test/stores';
-import { button } from './support/app';
+import { button, loseNextReply } from './support/app';
 import { expectAccessible, sees, useStage } from './support/stage';
 
 const { server, openConsole } = await useStage({ now: Date.now() });
 const shinjuku = await storeWithPin(server, { name: '新宿店' });
 
 const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });
-const loseNextReply = (page, url) =>
-  page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
 test('missing PINs are shown once, even if the first reply is lost, and one can be changed', async () => {
   const store = await addTestStore(server, { name: '渋谷店' });
   const page = await openConsole('/pins');
   await sees(page, '1 branch has no PIN');
   await expectAccessible(page);
-  await loseNextReply(page, '**/office/pins');
+  await loseNextReply(page, '/office/pins');
   await button(page, 'Generate missing PINs').click();
   await button(page, 'Generate').click();
   await sees(page, 'Something went wrong');
@@ -61,7 +59,7 @@ test.each(['<b>x</b>', '=1+1'])(
     await button(page, 'Adjust points').click();
     await page.getByLabel('Points to add').fill('30');
     await page.getByLabel('Note').fill('<b>sorry</b>');
-    await loseNextReply(page, '**/points');
+    await loseNextReply(page, '/office/members/*/points');
     await button(page, 'Save').click();
     await sees(page, 'Something went wrong');
     await button(page, 'Save').dblclick();

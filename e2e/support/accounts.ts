@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { button } from './app';
 
 export const field = (page: Page, name: string) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true });
@@ -11,4 +12,13 @@ export async function signIn(page: Page, { email, password }: { email: string; p
   await passwordField.fill(password);
   await passwordField.press('Enter');
   await passwordField.waitFor({ state: 'detached' });
+}
+
+/** Fills in both steps of the registration form, and stops before sending it. */
+export async function fillRegistration(page: Page, email: string) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill('long-enough');
+  await button(page, 'Next').click();
+  await field(page, 'Nickname').fill('<b>x</b>');
+  await page.getByRole('radio', { name: 'Jul' }).click();
 }

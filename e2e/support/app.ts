@@ -9,3 +9,7 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', { nam
 
 export const balanceOnHome = (page: Page, points: number) =>
   button(page, new RegExp(`^Your points: ${points}\\.`)).waitFor();
+
+/** The server gets the next such call and acts on it, but the phone never hears. */
+export const loseNextReply = (page: Page, path: string) =>
+  page.route(`**/api${path}`, (route) => route.fetch().then(() => route.abort()), { times: 1 });

@@ -1,5 +1,6 @@
 import { dropOwnersKeys } from '@/src/state/actionKeys';
 import { currentOwner, endMemberSession, GUEST, saveGuestToken, saveMember } from '@/src/state/session';
+import { useOwnStamp } from '@/src/state/stamp';
 import { forgetOwnersChanges, handOverChanges } from '@/src/state/unsentFavorites';
 import { cacheKeys } from './cache/cacheKeys';
 import { queryClient } from './cache/queryClient';
@@ -19,5 +20,10 @@ export async function enterMember(
 /** Needs no network. The member's cache goes, and the guest's shows again. */
 export async function leaveMember(owner = currentOwner()): Promise<void> {
   if (owner === GUEST) return;
-  await Promise.all([endMemberSession('signedOut'), dropOwnersKeys(owner), forgetOwnersChanges(owner)]);
+  await Promise.all([
+    endMemberSession('signedOut'),
+    dropOwnersKeys(owner),
+    forgetOwnersChanges(owner),
+    useOwnStamp.setState({ voucherId: null }),
+  ]);
 }

@@ -9,7 +9,7 @@ export type TabParams = {
   MyPage: undefined;
 };
 
-export type SignInReason = 'voucher' | 'expired' | 'returning' | 'quests' | 'rank';
+export type SignInReason = 'voucher' | 'expired' | 'returning' | 'forgot' | 'quests' | 'rank';
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -21,7 +21,7 @@ export const account = {
   registerTitle: { en: 'Become a member', ja: '新規会員登録' },
   registerLead: {
     en: "It's free, and your points and vouchers come with you.",
-    ja: '登録は無料。いまのポイントとお食事券はそのまま引き継がれます。',
+    ja: '登録は無料です。ポイントとお食事券はそのまま引き継げます。',
   },
   toSignIn: { en: 'Already a member? Sign in', ja: '会員の方はログイン' },
   signInTitle: { en: 'Welcome back', ja: 'おかえりなさい' },

@@ -9,8 +9,8 @@ export const myPage = {
   inviteLead: { en: 'Membership is free.', ja: '会員登録（無料）で、もっとお得に。' },
   inviteVouchers: { en: 'Use your vouchers in store', ja: 'お食事券を店舗で使える' },
   inviteGifts: { en: 'Welcome and birthday vouchers', ja: '初回入会とお誕生月にお祝い券' },
-  inviteRank: { en: 'Quests, and a mascot that grows', ja: 'クエストとマスコット育成' },
-  inviteSafe: { en: 'Keep your points on a new phone', ja: '機種変更してもポイントそのまま' },
+  inviteRank: { en: 'Quests and a growing mascot', ja: 'クエストとマスコット育成' },
+  inviteSafe: { en: 'Keep it all on a new phone', ja: '機種変更してもデータそのまま' },
 
   settings: { en: 'Settings', ja: '設定' },
   notifications: { en: 'Notifications', ja: 'プッシュ通知' },
@@ -19,7 +19,7 @@ export const myPage = {
     ja: '現在、通知の配信は行っていません。設定は保存されます。',
   },
   language: { en: 'Language', ja: '言語' },
-  deviceLanguage: { en: 'Automatic', ja: '自動' },
+  deviceLanguage: { en: 'Auto', ja: '自動' },
   about: { en: 'Points and notices', ja: 'ポイント・規約' },
   account: { en: 'Account', ja: 'アカウント' },
 

@@ -9,6 +9,7 @@ import type { z } from 'zod';
 import { Chip } from '@/components/atoms/Chip/Chip';
 import { FieldNote } from '@/components/molecules/Field/Field';
 import { Text } from '@/components/ui/Text/Text';
+import { isWeb } from '@/lib/env';
 import { useFormat } from '@/lib/format';
 import { BoundField } from './fields';
 import type { CheckedForm } from './useCheckedForm';
@@ -72,7 +73,7 @@ export function ProfileFields({ form }: Props): ReactNode {
         hint={t('account.birthYearHint')}
         invalid="account.birthYearInvalid"
         inputMode="numeric"
-        autoComplete="birthdate-year"
+        autoComplete={isWeb ? 'off' : 'birthdate-year'}
         toValue={readYear}
       />
     </>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/atoms/Notice/Notice';
-import type { ScreenProps } from '../routes';
+import type { ScreenProps, SignInReason } from '../routes';
 import type { Mode } from './modes';
 import { RegisterSteps } from './RegisterSteps';
 import { ResetSteps } from './ResetSteps';
@@ -10,12 +10,15 @@ import { SignInForm } from './SignInForm';
 const FORMS = { register: RegisterSteps, signIn: SignInForm, reset: ResetSteps };
 const REASONS = ['voucher', 'quests', 'rank', 'expired'] as const;
 
+function firstMode(reason?: SignInReason): Mode {
+  if (reason === 'forgot') return 'reset';
+  return reason === 'expired' || reason === 'returning' ? 'signIn' : 'register';
+}
+
 export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const asked = route.params?.reason;
-  const [mode, setMode] = useState<Mode>(
-    asked === 'expired' || asked === 'returning' ? 'signIn' : 'register',
-  );
+  const [mode, setMode] = useState(firstMode(asked));
   const [typed, setTyped] = useState({ email: '', password: '' });
   // A link can carry any reason.
   const reason = REASONS.find((known) => known === asked);

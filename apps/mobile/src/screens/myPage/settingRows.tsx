@@ -16,7 +16,7 @@ import { notifyFailure } from '@/src/state/toast';
 const LANGUAGE_NAMES = { ja: '日本語', en: 'English' };
 
 // A browser's switch is small, and green unless told otherwise.
-const WEB_SWITCH = { activeThumbColor: colors.surface, style: { height: 26, width: 48 } };
+const WEB_SWITCH = { activeThumbColor: colors.surface, style: { height: 24, width: 48 } };
 
 export function NotificationRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();

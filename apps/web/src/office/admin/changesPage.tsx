@@ -5,6 +5,7 @@ import { Link } from 'wouter';
 import { usePagedCall } from '@/api/hooks';
 import { useFormat } from '@/lib/useFormat';
 import { DETAIL_LABELS, useActionText, useChangesText, useDetailText } from '@/locales/changes';
+import { useQuestsText } from '@/locales/quests';
 import { Page } from '../components/Page';
 import { type Column, PagedTable } from '../components/Table';
 import type { ConsolePage } from '../consolePage';
@@ -16,10 +17,15 @@ function ChangeDetails({ details, note, memberId }: RecordedChange): ReactNode {
   const t = useChangesText();
   const label = useDetailText();
   const format = useFormat();
+  const questText = useQuestsText();
+  function worded(key: string, value: string): string {
+    if (key === 'conditionType') return questText(value as Parameters<typeof questText>[0]);
+    return key.endsWith('At') ? format.dateTime(value) : value;
+  }
   const facts = Object.entries(details)
     .filter(([, value]) => value !== null && value !== '')
     .sort(([a], [b]) => ORDER.indexOf(a) - ORDER.indexOf(b))
-    .map(([key, value]) => [label(key), key.endsWith('At') ? format.dateTime(String(value)) : String(value)]);
+    .map(([key, value]) => [label(key), worded(key, String(value))]);
   return (
     <div className="flex min-w-56 flex-wrap items-center gap-x-4 gap-y-0.5">
       {[...facts, ...(note ? [[t('note'), note]] : [])].map(([name, value]) => (
