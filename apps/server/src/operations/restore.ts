@@ -55,9 +55,7 @@ async function load(
   const restoreForeignKeys = await dropForeignKeys(tx);
   // The migrations plant rows of their own, such as the first prizes.
   await sql`truncate ${sql.join(tables.map(({ name }) => sql.id(name)))}`.execute(tx);
-  let isWhole = false;
   for await (const entry of entries) {
-    isWhole = entry.kind === 'end';
     if (entry.kind === 'end') {
       for (const { name, value } of entry.sequences)
         await sql`select setval(${name}::regclass, ${value}::bigint)`.execute(tx);
@@ -68,7 +66,6 @@ async function load(
     await insertRows(tx, table, entry.rows);
     onProgress?.(table.name, entry.rows.length);
   }
-  if (!isWhole) throw damaged(file);
   await restoreForeignKeys();
   for (const { name } of tables) await sql`analyze ${sql.id(name)}`.execute(tx);
 }
@@ -84,7 +81,9 @@ export async function restore(
   onProgress?: Progress,
 ): Promise<void> {
   // Read through once first, so that a damaged file is named as such before any of it is run as SQL.
-  for await (const _ of readEntries(file));
+  let last: Entry | undefined;
+  for await (const entry of readEntries(file)) last = entry;
+  if (last?.kind !== 'end') throw damaged(file);
 
   const entries = readEntries(file);
   await db
