@@ -19,7 +19,7 @@ export const useQuestsText = defineText('quests', {
   skewers: { ja: '食べた串の本数', en: 'Skewers eaten' },
   visits: { ja: '来店回数', en: 'Visits' },
   target: { ja: '目標', en: 'Target' },
-  reward: { ja: '獲得ポイント', en: 'Reward points' },
+  reward: { ja: '報酬ポイント', en: 'Reward points' },
   period: { ja: '期間（日本時間）', en: 'Period (Japan time)' },
   startsAt: { ja: '開始日時', en: 'Starts' },
   startsAtHint: {

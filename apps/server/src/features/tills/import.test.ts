@@ -26,6 +26,7 @@ it('keeps long codes and leading zeros, and takes the same file again as no chan
   const file = csv(
     '9007199254740993,001,6,2027/1/5 19:30',
     '0000-1111-2222-3333,1,１２本,2026年10月1日 25:00',
+    '合計,,18,',
   );
   expect(await upload(file, true)).toMatchObject({ created: 2, errors: [] });
   expect(await saved()).toEqual([]);

@@ -17,9 +17,12 @@ const ALL_END_IN_ZERO: Wording = {
   ja: `すべてのレシート番号の末尾が0です。表計算ソフトで丸められています。${KEEP_AS_TEXT.ja}`,
 };
 
+const TOTAL_ROW = /^(?:総?合計|小計|(?:grand |sub)?total)$/i;
+
 async function readReceipts(rows: SheetRow<ReceiptField>[], report: Report): Promise<Reported[]> {
   const receipts: Reported[] = [];
   await forEachInSlices(rows, ({ row, cells }) => {
+    if (TOTAL_ROW.test(cells.code ?? '')) return;
     const values = FIELDS.flatMap((field) => {
       const reading = readCell(field, cells[field]);
       if ('value' in reading) return [[field, reading.value]];

@@ -73,7 +73,7 @@ function Quests(): ReactNode {
   const [isCreating, setCreating] = useState(false);
   const [ending, setEnding] = useState<ListedQuest | null>(null);
   const columns: Column<ListedQuest>[] = [
-    { heading: t('name'), cell: ({ title }) => <span className="font-medium">{title}</span> },
+    { heading: t('name'), cell: ({ title }) => <span className="block min-w-36 font-medium">{title}</span> },
     { heading: t('condition'), cell: ({ conditionType }) => t(conditionType) },
     { heading: t('target'), kind: 'number', cell: ({ target }) => format.number(target) },
     { heading: t('reward'), kind: 'number', cell: ({ rewardPoints }) => format.number(rewardPoints) },

@@ -1,5 +1,5 @@
 import { importReceipts, listTillKeys, type TillKey } from '@loyalty/contract/office/tills';
-import { Plus, ReceiptText, Upload } from 'lucide-react';
+import { Plus, ScanBarcode, Upload } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link, Route, Switch } from 'wouter';
 import { useCall } from '@/api/hooks';
@@ -103,7 +103,7 @@ function Tills(): ReactNode {
 export const tillsPage: ConsolePage = {
   path: '/tills',
   title: { ja: 'レジ連携', en: 'Tills' },
-  icon: ReceiptText,
+  icon: ScanBarcode,
   group: 'groupBranches',
   component: Tills,
 };
