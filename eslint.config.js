@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 
 export default defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', '.demo/', 'data/']),
+  globalIgnores(['**/dist/', '**/.expo/', '.demo/', 'data/']),
   expo,
   {
     settings: {
