@@ -7,7 +7,7 @@ import type { Statement } from '../../platform/database/database';
 import { found, Refusal } from '../../platform/refusal';
 import { chainOf } from '../chain/chain';
 import { runningQuestCount } from '../quests/schedule';
-import { grantMissedBirthday } from './gifts';
+import { grantMissedBirthday } from '../vouchers/gifts';
 
 type Row = Omit<Member, 'rankStage' | 'authSubject'> & {
   email: string | null;

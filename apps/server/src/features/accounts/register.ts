@@ -9,7 +9,7 @@ import { Refusal } from '../../platform/refusal';
 import type { Owner } from '../../platform/sessions';
 import { codeMail } from './code-mail';
 import { forgetCodes, issueCode, tryCode } from './codes';
-import { grantBirthdays, grantWelcome } from './gifts';
+import { grantBirthdays, grantWelcome } from '../vouchers/gifts';
 import { findAccount, sessionOf } from './members';
 import { mergeGuest } from './merge';
 

@@ -12,7 +12,7 @@ import { MINUTE_MS } from '@loyalty/rules/jst';
 import type { Feature } from '../../platform/feature';
 import { forgetEndedCodes } from './codes';
 import { deleteOwner } from './deletion';
-import { grantMonthsBirthdays } from './gifts';
+import { grantMonthsBirthdays } from '../vouchers/gifts';
 import { guestOf, tokenFor } from './guests';
 import { readMe } from './me';
 import { changeOwnPassword, mailResetCode, resetByCode, signIn } from './passwords';

@@ -2,7 +2,7 @@ import { addTemplate, editTemplate, listTemplates } from '@loyalty/contract/offi
 import { getVoucher, listVouchers } from '@loyalty/contract/vouchers';
 import type { Feature } from '../../platform/feature';
 import { found } from '../../platform/refusal';
-import { grantBirthdayIfDue } from '../accounts/gifts';
+import { grantBirthdayIfDue } from './gifts';
 import { expireVouchers } from './expiry';
 import { allTemplates, saveTemplate } from './templates';
 import { findVoucher, voucherPage } from './wallet';

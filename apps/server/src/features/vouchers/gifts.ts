@@ -6,7 +6,7 @@ import type { Statement } from '../../platform/database/database';
 import type { Db } from '../../platform/database/schema';
 import { JOB_BATCH, type Job } from '../../platform/jobs';
 import { keyedHash } from '../../platform/secret';
-import { issueVouchers, newVoucher } from '../vouchers/issue';
+import { issueVouchers, newVoucher } from './issue';
 
 interface Recipient {
   ownerId: string;
