@@ -16,8 +16,17 @@ export interface CodeCamera {
   Reader: ComponentType<ReaderProps>;
 }
 
-// Those that can hold 16 digits, which a product's EAN or UPC cannot.
-const barcodeTypes: BarcodeType[] = ['qr', 'code128', 'code39', 'code93', 'codabar', 'pdf417', 'datamatrix'];
+// Those that can hold 16 digits, which a product's EAN or UPC cannot. `itf14` reads ITF of any length.
+const barcodeTypes: BarcodeType[] = [
+  'qr',
+  'code128',
+  'code39',
+  'code93',
+  'codabar',
+  'itf14',
+  'pdf417',
+  'datamatrix',
+];
 
 function Reader({ onRead, onUnavailable }: ReaderProps): ReactNode {
   return (

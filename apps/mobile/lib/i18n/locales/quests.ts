@@ -1,7 +1,7 @@
 import type { Strings } from '../languages';
 
 export const quests = {
-  lead: { en: 'Clear quests, earn points', ja: 'クリアしてポイントGET' },
+  lead: { en: 'Clear quests, earn points', ja: 'クリアしてポイントをもらおう' },
   none: { en: 'No quests right now', ja: '現在開催中のクエストはありません' },
   connect: { en: "You're offline. Connect to claim", ja: 'オフラインです。受け取りには通信が必要です' },
 
