@@ -1,7 +1,7 @@
 import { scanReceipt } from '@loyalty/contract/receipts';
 import { DAY_MS } from '@loyalty/rules/jst';
 import { groupedCode } from '@loyalty/rules/receipt';
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { addTestReceipt, newReceiptCode } from '../apps/server/test/receipts';
 import { field, signIn } from './support/accounts';
 import { button, seesButton } from './support/app';
