@@ -20,15 +20,19 @@ const nickname = line(NICKNAME_MAX * 16)
     `Must be 1 to ${NICKNAME_MAX} characters`,
   );
 
+const birthYear = z.int().min(1900).describe('Not in the future');
+
 export const profile = z.object({
   nickname,
   birthMonth: z.int().min(1).max(12),
-  birthYear: z
-    .int()
-    .min(1900)
-    .refine((year) => year <= jst(Date.now()).year(), 'Must not be in the future')
-    .nullish(),
+  birthYear: birthYear.nullish(),
 });
+
+/** A call's schema knows no clock, so the form and the server each bring the server's time to this. */
+export const birthYearAt = (now: number): typeof profile.shape.birthYear =>
+  birthYear.max(jst(now).year()).nullish();
+
+export const profileAt = (now: number): typeof profile => profile.extend({ birthYear: birthYearAt(now) });
 
 const mailCode = digits(CODE_LENGTH);
 const language = z.enum(['ja', 'en']).default('ja').describe('Of the mail');

@@ -1,9 +1,10 @@
-import { profile } from '@loyalty/contract/accounts';
+import { profileAt } from '@loyalty/contract/accounts';
 import type { Member } from '@loyalty/contract/owner';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormCard } from '@/components/templates/FormCard/FormCard';
 import { saveProfile } from '@/src/hooks/account';
+import { serverNow } from '@/src/state/clock';
 import { notify } from '@/src/state/toast';
 import { SubmitButton } from './fields';
 import { LeaveGuard } from './LeaveGuard';
@@ -14,7 +15,7 @@ import { useCheckedForm } from './useCheckedForm';
 function ProfileForm({ nickname, birthMonth, birthYear }: Member): ReactNode {
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);
-  const form = useCheckedForm(profile, { nickname, birthMonth, birthYear });
+  const form = useCheckedForm(profileAt(serverNow()), { nickname, birthMonth, birthYear });
   const save = (): void =>
     form.submit(async (values) => {
       await saveProfile(values);

@@ -1,4 +1,4 @@
-import { CODE_MINUTES, profile, register, resetPassword } from '@loyalty/contract/accounts';
+import { CODE_MINUTES, profileAt, register, resetPassword } from '@loyalty/contract/accounts';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button/Button';
 import { useFormat } from '@/lib/format';
 import { registerGuest } from '@/src/hooks/account';
 import { useMe } from '@/src/hooks/useMe';
+import { serverNow } from '@/src/state/clock';
 import { useIsMember } from '@/src/state/session';
 import { CodeField, EmailField, PasswordField, SubmitButton } from './fields';
 import { LeaveGuard } from './LeaveGuard';
@@ -30,7 +31,7 @@ export function RegisterSteps({ typed, notice, onSwitch }: ModeProps): ReactNode
   const sendsMail = useMe().data?.chain.sendsMail;
   const [step, setStep] = useState(1);
   const login = useCheckedForm(loginSchema, typed);
-  const about = useCheckedForm(profile, { nickname: '', birthYear: null });
+  const about = useCheckedForm(profileAt(serverNow()), { nickname: '', birthYear: null });
   const code = useCheckedForm(codeSchema, { emailCode: '' });
 
   /** With no code, a server that sends mail answers by mailing one. */

@@ -6,7 +6,7 @@ import { addFavorite, listFavorites } from '@loyalty/contract/stores';
 import { listVouchers } from '@loyalty/contract/vouchers';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterEach, describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, onTestFinished } from 'vitest';
 import { atOnce, tally } from '../../../test/client';
 import { addTestStore } from '../../../test/stores';
 import { useServer } from '../../../test/use-server';
@@ -141,4 +141,19 @@ it('edits only the profile, counting a nickname as a person sees it', async () =
   expect((await server.call(editMe, { token: (await server.guest()).token, body })).body.code).toBe(
     'MEMBERS_ONLY',
   );
+});
+
+it("takes a birth year up to this year in Japan, by the server's clock", async () => {
+  const before = server.now();
+  onTestFinished(() => server.setTime(before));
+  server.setTime('2060-12-31T23:59:00+09:00');
+  const { token } = await server.member();
+  const body = { birthYear: 2061 };
+  expect((await server.call(editMe, { token, body })).body).toMatchObject({
+    code: 'INVALID_INPUT',
+    issues: [{ field: 'birthYear' }],
+  });
+  server.setTime('2061-01-01T00:00:00+09:00');
+  expect(await server.ok(editMe, { token, body })).toMatchObject(body);
+  expect((await server.ok(register, { body: form(body) })).member).toMatchObject(body);
 });

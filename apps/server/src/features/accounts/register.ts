@@ -12,6 +12,7 @@ import { forgetCodes, issueCode, tryCode } from './codes';
 import { grantBirthdays, grantWelcome } from '../vouchers/gifts';
 import { findAccount, sessionOf } from './members';
 import { mergeGuest } from './merge';
+import { checkBirthYear } from './profile';
 
 type Registration = z.output<typeof register.body>;
 
@@ -58,6 +59,7 @@ export async function registerMember(
   form: Registration,
   now: number,
 ): Promise<MemberSession> {
+  checkBirthYear(form, now);
   // Before the code, which is used up if this repeats a request whose reply was lost.
   if (await findAccount(context.db, 'email', form.email)) throw new Refusal('EMAIL_TAKEN');
   if (context.settings.SMTP_URL) await confirmAddress(context, form, now);
