@@ -5,11 +5,12 @@ import { scanReceipt } from '@loyalty/contract/receipts';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { addTestStore } from '../apps/server/test/stores';
+import { button } from './support/app';
 import { expectAccessible, sees, useStage } from './support/stage';
 
 const { server, openConsole } = await useStage();
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const press = (page, name) => button(page, name).click();
 const fill = (page, label, text) => page.getByLabel(label, { exact: true }).fill(text);
 const seesInRow = (page, name, text) =>
   page.getByRole('row', { name }).getByText(text, { exact: true }).waitFor();

@@ -133,7 +133,7 @@ test.each(['Asia/Tokyo', 'America/New_York'])(
 test('the status keeps up with the time, offline too', async () => {
   server.setTime('2027-01-06T16:30:00+09:00');
   const page = await open('about:blank', { locale: 'ja-JP' });
-  await page.clock.install();
+  await page.clock.install({ time: server.now() });
   await page.goto('/stores');
   await page.waitForFunction(() => localStorage.getItem('cache')?.includes('serverTime'));
   await shows(page, '新宿店', '営業時間外 本日17:00開店');

@@ -5,14 +5,13 @@ import type { Page } from 'playwright-core';
 import { expect, test } from 'vitest';
 import { branchSignIn, diner } from '../apps/server/test/reservations';
 import { addTestStore } from '../apps/server/test/stores';
+import { button, loseNextReply } from './support/app';
 import { expectAccessible, sees, useStage } from './support/stage';
 
-// Far enough ahead that the browser, by its own clock, counts these bookings as coming. It is a Wednesday.
-const { server, open, openConsole } = await useStage({ now: '2049-01-06T12:00:00+09:00' });
-const FRIDAY = '2049-01-08';
+const { server, open, openConsole } = await useStage();
+const FRIDAY = '2027-01-08';
 
 const branch = (fields = {}) => addTestStore(server, { hours: '17:00-26:00', bookingSeats: 4, ...fields });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const bookings = (id: string) =>
   server.sql('select name, state from reservations where store_id = $1 order by serial', [id]);
 
@@ -39,7 +38,7 @@ test('Reserve in the app, book, find it on the day sheet, cancel by link, and th
     page.waitForEvent('download'),
     page.getByText('Add to calendar').click(),
   ]);
-  expect(await readFile(await file.path(), 'utf8')).toContain('DTSTART:20490108T100000Z');
+  expect(await readFile(await file.path(), 'utf8')).toContain('DTSTART:20270108T100000Z');
 
   const sheet = await openConsole(`/reservations?date=${FRIDAY}`, await branchSignIn(server, id));
   const line = sheet.getByRole('listitem').filter({ hasText: '<b>Hanako</b>' });
@@ -90,7 +89,7 @@ test('after a lost reply, trying again shows the one booking', async () => {
   const { id, code } = await branch();
   const page = await open(`/book/${code}`);
   await fillIn(page, '19:00');
-  await page.route('**/reservations', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextReply(page, `/stores/${id}/reservations`);
   await button(page, 'Book this table').click();
   await sees(page, 'Something went wrong, try again');
   await button(page, 'Book this table').click();
@@ -153,7 +152,7 @@ test('staff add a phone booking, mark it, stop online booking, and are told whom
 
 test("signing out leaves nothing of a branch's bookings for the next person", async () => {
   const [first, second] = [await branch(), await branch({ name: '二号店' })];
-  await server.ok(createReservation, { params: first, body: diner('2049-01-06T19:00', { name: 'Private' }) });
+  await server.ok(createReservation, { params: first, body: diner('2027-01-06T19:00', { name: 'Private' }) });
   const page = await openConsole('', await branchSignIn(server, first.id));
   await sees(page, 'Private');
   await button(page, 'Sign out').click();

@@ -7,7 +7,7 @@ import { addTestStore } from '../apps/server/test/stores';
 import { button, loseNextReply } from './support/app';
 import { expectAccessible, sees, useStage } from './support/stage';
 
-const { server, openConsole } = await useStage({ now: Date.now() });
+const { server, openConsole } = await useStage();
 const shinjuku = await storeWithPin(server, { name: '新宿店' });
 
 const rowOf = (page, text) => page.getByRole('row').filter({ hasText: text });

@@ -12,6 +12,15 @@ const PHONE: BrowserContextOptions = {
   timezoneId: 'Asia/Tokyo',
 };
 
+/** Runs in the page. It moves only the date, where Playwright's clock would take over timers and frames too. */
+function shiftDate(aheadMs: number) {
+  const realNow = Date.now;
+  Date.now = () => realNow() + aheadMs;
+  globalThis.Date = new Proxy(Date, {
+    construct: (RealDate, args, made) => Reflect.construct(RealDate, args.length ? args : [Date.now()], made),
+  });
+}
+
 /** The real server and Chromium for one test file. A test fails if a page throws. */
 export async function useStage(options: ServerOptions = {}) {
   const server = await useServer({ ticking: true, siteDir: SITE_DIR, ...options });
@@ -25,12 +34,16 @@ export async function useStage(options: ServerOptions = {}) {
   });
   afterAll(() => browser.close());
 
-  /** Opens `path` on a new device with nothing stored: an English phone, unless `device` says otherwise. */
+  /**
+   * Opens `path` on a new device with nothing stored: an English phone, unless `device` says otherwise.
+   * Its clock starts at the server's time, so that no test depends on the real date.
+   */
   async function open(path: string, device: BrowserContextOptions = {}) {
     const context = await browser.newContext({ ...PHONE, baseURL: server.origin, ...device });
     devices.push(context);
     context.setDefaultTimeout(20_000);
     context.on('weberror', (error) => thrown.push(String(error.error().stack)));
+    await context.addInitScript(shiftDate, server.now() - Date.now());
     const page = await context.newPage();
     await page.goto(path);
     return page;
