@@ -5,14 +5,14 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { isRefusal, Refused, send } from '@/api/client';
 import { useCall } from '@/api/hooks';
-import { useCallForm } from '@/lib/useCallForm';
 import { useFormat } from '@/lib/useFormat';
+import { useCommonText } from '@/locales/common';
 import { useDeletionText } from '@/locales/deletion';
 import { Button, buttonClass } from '@/ui/Button';
 import { Details } from '@/ui/Details';
 import { FormCard } from '@/ui/FormCard';
 import { ErrorNotice, Notice } from '@/ui/Notice';
-import { TextField } from '@/ui/TextField';
+import { SignInForm } from '@/ui/SignInForm';
 
 function Terms(): ReactNode {
   const t = useDeletionText();
@@ -32,31 +32,14 @@ function Terms(): ReactNode {
 function Identify({ onDone }: { onDone: (session: MemberSession) => void }): ReactNode {
   const t = useDeletionText();
   const chain = useCall(getChain, {}).data;
-  const form = useCallForm(signInMember, {
-    defaults: { email: '', password: '' },
-    refusalFields: { BAD_CREDENTIALS: 'password' },
-    onDone,
-  });
   return (
     <FormCard title={t('title')} lead={t('signInLead')}>
-      <form noValidate onSubmit={form.submit} className="flex flex-col gap-1">
-        <TextField form={form} name="email" label={t('email')} type="email" autoComplete="email" />
-        <TextField
-          form={form}
-          name="password"
-          label={t('password')}
-          type="password"
-          autoComplete="current-password"
-        />
-        <ErrorNotice error={form.failure} />
-        <Button type="submit" className="mt-2" busy={form.formState.isSubmitting}>
-          {t('next')}
-        </Button>
+      <SignInForm call={signInMember} submitLabel={t('next')} onDone={onDone}>
         {/* The app's web build holds the reset form. */}
         <a href="/sign-in?reason=forgot" className={buttonClass('plain')}>
           {t('forgot')}
         </a>
-      </form>
+      </SignInForm>
       <Terms />
       {chain?.contact && <p className="text-xs text-quiet">{t('contact', { contact: chain.contact })}</p>}
     </FormCard>
@@ -65,6 +48,7 @@ function Identify({ onDone }: { onDone: (session: MemberSession) => void }): Rea
 
 function Confirm({ session, onKeep }: { session: MemberSession; onKeep: () => void }): ReactNode {
   const t = useDeletionText();
+  const common = useCommonText();
   const format = useFormat();
   const { token, member } = session;
   const [wasUnanswered, setWasUnanswered] = useState(false);
@@ -89,7 +73,7 @@ function Confirm({ session, onKeep }: { session: MemberSession; onKeep: () => vo
       <Details
         rows={[
           [t('nickname'), member.nickname],
-          [t('email'), member.authSubject],
+          [common('email'), member.authSubject],
           [t('points'), format.number(member.pointBalance)],
         ]}
       />

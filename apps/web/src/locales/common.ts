@@ -3,6 +3,8 @@ import { defineText } from '@/lib/i18n';
 export const useCommonText = defineText('common', {
   save: { ja: '保存', en: 'Save' },
   saved: { ja: '保存しました', en: 'Saved' },
+  email: { ja: 'メールアドレス', en: 'Email' },
+  password: { ja: 'パスワード', en: 'Password' },
   cancel: { ja: 'キャンセル', en: 'Cancel' },
   close: { ja: '閉じる', en: 'Close' },
   edit: { ja: '編集', en: 'Edit' },

@@ -7,8 +7,6 @@ export const useDeletionText = defineText('deletion', {
     ja: 'ご本人確認のため、アプリのアカウントでログインしてください。この時点ではまだ削除されません。',
     en: "Sign in with the app's account, to show that it is yours. Nothing is deleted yet.",
   },
-  email: { ja: 'メールアドレス', en: 'Email' },
-  password: { ja: 'パスワード', en: 'Password' },
   next: { ja: '次へ', en: 'Continue' },
   forgot: { ja: 'パスワードをお忘れの方', en: 'Forgot your password?' },
   contact: {

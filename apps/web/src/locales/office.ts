@@ -7,8 +7,6 @@ export const useOfficeText = defineText('office', {
   signIn: { ja: 'ログイン', en: 'Sign in' },
   signInLead: { ja: '本部・店舗スタッフ用', en: 'For head office and branch staff' },
   signOut: { ja: 'ログアウト', en: 'Sign out' },
-  email: { ja: 'メールアドレス', en: 'Email' },
-  password: { ja: 'パスワード', en: 'Password' },
   back: { ja: '戻る', en: 'Back' },
   branch: { ja: '店舗', en: 'Branch' },
   groupBranches: { ja: '店舗運営', en: 'Branches' },

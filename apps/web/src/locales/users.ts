@@ -3,8 +3,8 @@ import { defineText } from '@/lib/i18n';
 export const useUsersText = defineText('users', {
   title: { ja: 'ユーザー', en: 'Users' },
   lead: {
-    ja: '本部ユーザーはすべての操作ができます。店舗用アカウントは、その店舗の予約台帳だけを使えます。',
-    en: "Head office can do everything. A branch sign-in sees only that branch's day sheet.",
+    ja: '本部ユーザーはすべての操作ができます。店舗用アカウントは、その店舗の予約台帳と使用実績だけを使えます。',
+    en: "Head office can do everything. A branch sign-in sees only that branch's day sheet and redemptions.",
   },
   email: { ja: 'メールアドレス', en: 'Email' },
   access: { ja: '所属', en: 'Works at' },

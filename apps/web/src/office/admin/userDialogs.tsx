@@ -2,13 +2,13 @@ import type { OfficeUser } from '@loyalty/contract/office/session';
 import { listOfficeStores } from '@loyalty/contract/office/stores';
 import { addOfficeUser, removeOfficeUser, setOfficePassword } from '@loyalty/contract/office/users';
 import type { ReactNode } from 'react';
-import { useAction, useCall } from '@/api/hooks';
+import { useCall } from '@/api/hooks';
 import { useCallForm } from '@/lib/useCallForm';
 import { useCommonText } from '@/locales/common';
 import { useUsersText } from '@/locales/users';
-import { ConfirmDialog } from '@/ui/Dialog';
 import { ErrorNotice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
+import { ConfirmCall } from '../components/ConfirmCall';
 import { SelectField } from '../components/fields';
 import { FormDialog } from '../components/FormDialog';
 
@@ -76,17 +76,16 @@ export function PasswordDialog({ user, onClose }: Props): ReactNode {
 
 export function RemoveUserDialog({ user, onClose }: Props): ReactNode {
   const t = useUsersText();
-  const action = useAction(removeOfficeUser, { showsError: true, done: t('removed'), onDone: onClose });
   return (
-    <ConfirmDialog
-      danger
+    <ConfirmCall
+      call={removeOfficeUser}
+      input={{ params: user }}
       title={t('removeTitle', { email: user.email })}
       confirmLabel={t('remove')}
-      action={action}
-      onConfirm={() => action.mutate({ params: user })}
+      done={t('removed')}
       onClose={onClose}
     >
       {t('removeLead')}
-    </ConfirmDialog>
+    </ConfirmCall>
   );
 }

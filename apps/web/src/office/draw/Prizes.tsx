@@ -8,7 +8,6 @@ import {
 import { TIER_ODDS } from '@loyalty/rules/draw';
 import { Gift, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { useAction } from '@/api/hooks';
 import { useCallForm } from '@/lib/useCallForm';
 import { useFormat } from '@/lib/useFormat';
 import { useCommonText } from '@/locales/common';
@@ -17,7 +16,7 @@ import { useVoucherText } from '@/locales/vouchers';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { ConfirmDialog } from '@/ui/Dialog';
+import { ConfirmCall } from '../components/ConfirmCall';
 import { NumberField, SelectField } from '../components/fields';
 import { FormDialog } from '../components/FormDialog';
 import { type Column, Table } from '../components/Table';
@@ -57,18 +56,16 @@ function PrizeDialog({ prize, templates, onClose }: DialogProps): ReactNode {
 
 function RemoveDialog({ prize, onClose }: { prize: OfficePrize; onClose: () => void }): ReactNode {
   const t = useDrawText();
-  const action = useAction(removePrize, { showsError: true, onDone: onClose });
   return (
-    <ConfirmDialog
-      danger
+    <ConfirmCall
+      call={removePrize}
+      input={{ params: prize }}
       title={t('removeTitle')}
       confirmLabel={t('remove')}
-      action={action}
-      onConfirm={() => action.mutate({ params: prize })}
       onClose={onClose}
     >
       {t('removeLead', { title: prize.title })}
-    </ConfirmDialog>
+    </ConfirmCall>
   );
 }
 

@@ -3,15 +3,15 @@ import { DAY_MS, nextJstMidnight, toIso } from '@loyalty/rules/jst';
 import { QUEST_CONDITIONS } from '@loyalty/rules/quest';
 import { Flag, Plus } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { useAction, usePagedCall } from '@/api/hooks';
+import { usePagedCall } from '@/api/hooks';
 import { useCallForm } from '@/lib/useCallForm';
 import { useFormat } from '@/lib/useFormat';
 import { useCommonText } from '@/locales/common';
 import { useQuestsText } from '@/locales/quests';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
-import { ConfirmDialog } from '@/ui/Dialog';
 import { TextField } from '@/ui/TextField';
+import { ConfirmCall } from '../components/ConfirmCall';
 import { DateTimeField, NumberField, SelectField } from '../components/fields';
 import { FormDialog } from '../components/FormDialog';
 import { Page } from '../components/Page';
@@ -51,18 +51,16 @@ function QuestDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 function EndDialog({ quest, onClose }: { quest: ListedQuest; onClose: () => void }): ReactNode {
   const t = useQuestsText();
-  const action = useAction(endQuest, { showsError: true, done: useCommonText()('saved'), onDone: onClose });
   return (
-    <ConfirmDialog
-      danger
+    <ConfirmCall
+      call={endQuest}
+      input={{ params: quest }}
       title={t('endTitle', { title: quest.title })}
       confirmLabel={t('endNow')}
-      action={action}
-      onConfirm={() => action.mutate({ params: quest })}
       onClose={onClose}
     >
       {t('endLead')}
-    </ConfirmDialog>
+    </ConfirmCall>
   );
 }
 

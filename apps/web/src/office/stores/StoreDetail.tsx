@@ -12,9 +12,9 @@ import { useStoresText } from '@/locales/stores';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Details } from '@/ui/Details';
-import { ConfirmDialog } from '@/ui/Dialog';
 import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
+import { ConfirmCall } from '../components/ConfirmCall';
 import { Page } from '../components/Page';
 import { StrandedBookings } from '../reservations/StrandedBookings';
 import { HoursLines } from './HoursLines';
@@ -36,22 +36,16 @@ const DETAILS = [
 
 function CloseDownDialog({ store, onClose }: { store: OfficeStore; onClose: () => void }): ReactNode {
   const t = useStoresText();
-  const action = useAction(closeDownStore, {
-    done: useCommonText()('saved'),
-    onDone: onClose,
-    showsError: true,
-  });
   return (
-    <ConfirmDialog
-      danger
+    <ConfirmCall
+      call={closeDownStore}
+      input={{ params: { id: store.id } }}
       title={t('closeDown')}
       confirmLabel={t('closeDown')}
-      action={action}
-      onConfirm={() => action.mutate({ params: { id: store.id } })}
       onClose={onClose}
     >
       {t('closeDownEffect', { name: store.name })}
-    </ConfirmDialog>
+    </ConfirmCall>
   );
 }
 

@@ -1,15 +1,14 @@
 import { addTillKey, revokeTillKey, type TillKey } from '@loyalty/contract/office/tills';
 import { Copy } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { useAction } from '@/api/hooks';
 import { useCallForm } from '@/lib/useCallForm';
-import { useCommonText } from '@/locales/common';
 import { useTillsText } from '@/locales/tills';
 import { Button } from '@/ui/Button';
-import { ConfirmDialog, Dialog, DialogButtons } from '@/ui/Dialog';
+import { Dialog, DialogButtons } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
+import { ConfirmCall } from '../components/ConfirmCall';
 import { FormDialog } from '../components/FormDialog';
 
 function NewKey({ name, secret, onClose }: { name: string; secret: string; onClose: () => void }): ReactNode {
@@ -61,21 +60,15 @@ export function IssueDialog({ onClose }: { onClose: () => void }): ReactNode {
 
 export function RevokeDialog({ till, onClose }: { till: TillKey; onClose: () => void }): ReactNode {
   const t = useTillsText();
-  const action = useAction(revokeTillKey, {
-    showsError: true,
-    done: useCommonText()('saved'),
-    onDone: onClose,
-  });
   return (
-    <ConfirmDialog
-      danger
+    <ConfirmCall
+      call={revokeTillKey}
+      input={{ params: till }}
       title={t('revokeTitle', { name: till.name })}
       confirmLabel={t('revokeNow')}
-      action={action}
-      onConfirm={() => action.mutate({ params: till })}
       onClose={onClose}
     >
       {t('revokeLead')}
-    </ConfirmDialog>
+    </ConfirmCall>
   );
 }
