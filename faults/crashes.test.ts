@@ -26,6 +26,8 @@ async function startLoad(servers: Running[]) {
     for (let tries = 0, deadline = Date.now() + PATIENCE_MS; Date.now() < deadline; tries++) {
       const reply = await send(dice.pick(servers).origin, call, sent).catch(() => null);
       if (reply?.status === 200) {
+        // Few faults land between a commit and its reply, so some replies are also dropped here.
+        if (sent?.key && dice.percent(10)) continue;
         counts.acknowledged += 1;
         return reply.body;
       }
