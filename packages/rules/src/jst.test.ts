@@ -1,22 +1,39 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addDays, businessDay, DAY_MS, jst, jstDate, nextJstMidnight, startOfJstDate, toMs, weekdayOf } from './jst';
+import {
+  addDays,
+  businessDay,
+  DAY_MS,
+  jst,
+  jstDate,
+  nextJstMidnight,
+  startOfJstDate,
+  toMs,
+  weekdayOf,
+} from './jst';
 
 const instants = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2050, 0) });
-const tokyo = new Intl.DateTimeFormat('sv', { timeZone: 'Asia/Tokyo', dateStyle: 'short', timeStyle: 'short' });
+const tokyo = new Intl.DateTimeFormat('sv', {
+  timeZone: 'Asia/Tokyo',
+  dateStyle: 'short',
+  timeStyle: 'short',
+});
 
 afterEach(() => vi.unstubAllEnvs());
 
-test.each(['UTC', 'America/New_York', 'Australia/Lord_Howe'])("Japan's clock is right on a device in %s", (zone) => {
-  vi.stubEnv('TZ', zone);
-  const aroundChangeOfClocks = fc.integer({ min: Date.UTC(2027, 2, 13), max: Date.UTC(2027, 2, 15) });
-  fc.assert(
-    fc.property(fc.oneof(instants, aroundChangeOfClocks), (instant) => {
-      expect(`${jstDate(instant)} ${jst(instant).format('HH:mm')}`).toBe(tokyo.format(instant));
-    }),
-    { seed: 1, numRuns: 500 },
-  );
-});
+test.each(['UTC', 'America/New_York', 'Australia/Lord_Howe'])(
+  "Japan's clock is right on a device in %s",
+  (zone) => {
+    vi.stubEnv('TZ', zone);
+    const aroundChangeOfClocks = fc.integer({ min: Date.UTC(2027, 2, 13), max: Date.UTC(2027, 2, 15) });
+    fc.assert(
+      fc.property(fc.oneof(instants, aroundChangeOfClocks), (instant) => {
+        expect(`${jstDate(instant)} ${jst(instant).format('HH:mm')}`).toBe(tokyo.format(instant));
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  },
+);
 
 test('the next midnight is the first instant of the next day', () => {
   fc.assert(
