@@ -10,7 +10,7 @@ import { findProgram } from './run';
 const exec = promisify(execFile);
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
-export interface Postgres {
+interface Postgres {
   url: string;
   /** Stops it without a checkpoint, as a crash would, and starts it again. */
   crashAndRestart(): Promise<void>;

@@ -6,7 +6,7 @@ import { delimiter, join } from 'node:path';
 export const ROOT = join(import.meta.dirname, '../..');
 
 /** Runs a program from the project's root, showing its output, and fails if it does. */
-export async function run(program: string, args: string[], env: Record<string, string> = {}): Promise<void> {
+async function run(program: string, args: string[], env: Record<string, string> = {}): Promise<void> {
   const child = spawn(program, args, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env } });
   const [status] = await once(child, 'exit');
   if (status !== 0) throw new Error(`${program} ${args.join(' ')} failed`);

@@ -22,7 +22,7 @@ import { storeBody } from './stores';
 /** Gives the body of a success, and throws a refusal with its code in the message. */
 type Ask = (call: Call, sent?: Sent) => Promise<any>;
 
-export const REGULAR_PASSWORD = 'password-of-a-regular';
+const REGULAR_PASSWORD = 'password-of-a-regular';
 const PLAYS = 8;
 let lastNumber = 0;
 

@@ -2,10 +2,10 @@ import { jst } from '@loyalty/rules/jst';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { defineCall } from './call';
-import { digits, done, email, line, password } from './fields';
+import { digits, done, email, line, mailLanguage, password } from './fields';
 import { deviceId, member } from './owner';
 
-export const NICKNAME_MAX = 20;
+const NICKNAME_MAX = 20;
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 15;
 
@@ -35,7 +35,6 @@ export const birthYearAt = (now: number): typeof profile.shape.birthYear =>
 export const profileAt = (now: number): typeof profile => profile.extend({ birthYear: birthYearAt(now) });
 
 const mailCode = digits(CODE_LENGTH);
-const language = z.enum(['ja', 'en']).default('ja').describe('Of the mail');
 /** Not held to the rules for a new password, so that a wrong one is always told the same thing. */
 const typedPassword = z.string().min(1).max(128);
 
@@ -57,7 +56,7 @@ export const register = defineCall({
     emailCode: mailCode
       .nullish()
       .describe('On a server that sends mail, a request without it mails one and gets EMAIL_UNCONFIRMED'),
-    language,
+    language: mailLanguage,
   }),
   reply: memberSession,
   refusals: ['EMAIL_TAKEN', 'EMAIL_UNCONFIRMED', 'MAIL_UNAVAILABLE'],
@@ -78,7 +77,7 @@ export const requestPasswordReset = defineCall({
   path: '/auth/reset-code',
   access: 'public',
   summary: 'Mails a reset code if the address has an account, and answers alike if not',
-  body: z.object({ email, language }),
+  body: z.object({ email, language: mailLanguage }),
   reply: done,
   refusals: ['MAIL_UNAVAILABLE'],
 });

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@loyalty/rules/format';
 import { plainDigits, plainEmail } from '@loyalty/rules/text';
 import { z } from 'zod';
 
@@ -43,6 +44,8 @@ export const email = z.string().max(254).overwrite(plainEmail).check(z.email());
 export const password = z.string().min(8).max(128);
 
 export const webUrl = line(2000).check(z.url({ protocol: /^https?$/ }));
+
+export const mailLanguage = z.enum(LANGUAGES).default('ja').describe('Of the mail');
 
 export const cursorQuery = z.object({ cursor: z.string().max(300).optional() });
 

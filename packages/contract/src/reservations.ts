@@ -2,7 +2,7 @@ import { MAX_ONLINE_PARTY } from '@loyalty/rules/reservations/limits';
 import { plainPhone } from '@loyalty/rules/reservations/wording';
 import { z } from 'zod';
 import { defineCall } from './call';
-import { date, email, idParams, instant, line, pageOf, paragraphs, timestamp } from './fields';
+import { date, email, idParams, instant, line, mailLanguage, pageOf, paragraphs, timestamp } from './fields';
 
 export const openingDate = z.string().meta({ format: 'date' }).describe('The day that the hours open on');
 
@@ -81,7 +81,7 @@ export const bookingRequest = z.object({
     .regex(/^(0\d{9,10}|\+[1-9]\d{7,14})$/, 'Give the area code, or + and the country code from abroad'),
   email: email.nullish(),
   request: paragraphs(300).nullish(),
-  language: z.enum(['ja', 'en']).default('ja').describe('Of the mail'),
+  language: mailLanguage,
 });
 export type BookingRequest = z.output<typeof bookingRequest>;
 

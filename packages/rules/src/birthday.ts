@@ -1,6 +1,6 @@
 import { jst, startOfJstDate } from './jst';
 
-export interface BirthdayMonth {
+interface BirthdayMonth {
   year: number;
   /** 1 is January. */
   month: number;

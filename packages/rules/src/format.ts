@@ -1,6 +1,7 @@
 import { type Instant, jst } from './jst';
 
-export type Language = 'ja' | 'en';
+export const LANGUAGES = ['ja', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
 
 const JAPANESE_WEEKDAYS = '日月火水木金土';
 const ENGLISH_WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -39,3 +40,23 @@ export const formatDateTime = (instant: Instant, language: Language): string =>
 /** 1月, or Jan. 1 is January. */
 export const formatMonth = (month: number, language: Language): string =>
   jst(Date.UTC(2000, month - 1)).format(language === 'ja' ? 'M月' : 'MMM');
+
+/** The formatters bound to one language. `day` is `date` without the year. */
+export type Format = { language: Language } & Record<
+  'number' | 'yen' | 'weekday',
+  (value: number) => string
+> &
+  Record<'time' | 'day' | 'date' | 'dateTime', (instant: Instant) => string>;
+
+const formatFor = (language: Language): Format => ({
+  language,
+  number: formatNumber,
+  time: formatTime,
+  yen: (amount) => formatYen(amount, language),
+  date: (instant) => formatDate(instant, language),
+  day: (instant) => formatDay(instant, language),
+  dateTime: (instant) => formatDateTime(instant, language),
+  weekday: (weekday) => formatWeekday(weekday, language),
+});
+
+export const FORMATS: Record<Language, Format> = { ja: formatFor('ja'), en: formatFor('en') };

@@ -1,4 +1,4 @@
-export interface Prefecture {
+interface Prefecture {
   /** JIS X 0401, 1 to 47: the order of regions, north to south. */
   code: number;
   /** In Japanese, with its 都, 道, 府 or 県. This is what a store's `prefecture` holds. */

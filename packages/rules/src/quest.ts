@@ -1,7 +1,6 @@
 import { DAY_MS, toMs, type Instant } from './jst';
 
 export const QUEST_CONDITIONS = ['spinDays', 'draws', 'skewers', 'visits'] as const;
-export type QuestCondition = (typeof QUEST_CONDITIONS)[number];
 
 export const QUEST_PHASES = ['scheduled', 'running', 'ended'] as const;
 

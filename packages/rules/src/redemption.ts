@@ -3,7 +3,7 @@ import { MINUTE_MS, toMs, type Instant } from './jst';
 export const PIN_DIGITS = 4;
 export const PIN_TRIES = 5;
 export const PIN_LOCK_MS = 10 * MINUTE_MS;
-export const LIVE_STAMP_MS = 2 * MINUTE_MS;
+const LIVE_STAMP_MS = 2 * MINUTE_MS;
 export const CONFIRMATION_DIGITS = 8;
 export const REPLACEMENT_VALID_DAYS = 30;
 

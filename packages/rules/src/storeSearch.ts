@@ -1,6 +1,6 @@
 import { prefectureNamed } from './prefectures';
 
-export interface Searchable {
+interface Searchable {
   name: string;
   kana: string | null;
   prefecture: string;

@@ -1,9 +1,10 @@
+import { LANGUAGES, type Language } from '@loyalty/rules/format';
 import { getLocales } from 'expo-localization';
 import i18next, { type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { isWeb } from '../env';
 import { areas } from './areas';
-import { LANGUAGES, type Language, type Strings } from './languages';
+import type { Strings } from './languages';
 
 type Areas = typeof areas;
 

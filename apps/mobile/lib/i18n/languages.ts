@@ -1,5 +1,4 @@
-export const LANGUAGES = ['ja', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
+import type { Language } from '@loyalty/rules/format';
 
 /** One area's strings, each in every language. */
 export type Strings = Record<string, Record<Language, string>>;

@@ -1,5 +1,5 @@
+import type { Language } from '@loyalty/rules/format';
 import { applyLanguage } from '@/lib/i18n/i18n';
-import type { Language } from '@/lib/i18n/languages';
 import { createSavedState } from './savedState';
 
 /** A null language follows the device. */

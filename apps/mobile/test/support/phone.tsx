@@ -11,7 +11,7 @@ const CACHE_WRITE_MS = 600;
 
 export const keychain: Map<string, string> = (SecureStore as any).keychain;
 
-export const pause = (ms: number) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+const pause = (ms: number) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 export const setOnline = (isOnline: boolean) => act(async () => onlineManager.setOnline(isOnline));
 

@@ -23,7 +23,7 @@ export interface Context extends Database {
   log: Logger;
 }
 
-export interface Overrides {
+interface Overrides {
   clock?: Clock;
   chance?: Chance;
   logStream?: DestinationStream;

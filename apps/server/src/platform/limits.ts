@@ -25,7 +25,7 @@ export const rateLimited = (waitMs: number): Refusal =>
   new Refusal('RATE_LIMITED', { retryAfterSeconds: Math.ceil(waitMs / 1000) });
 
 /** Hashed, so that the table holds no address or phone number. */
-export const limitKey = (context: Context, limit: Limit, subject: string): string =>
+const limitKey = (context: Context, limit: Limit, subject: string): string =>
   keyedHash(context.secret, `limit ${limit.name}`, subject);
 
 const SPEND: Statement = {

@@ -35,7 +35,7 @@ interface Try<Input> {
   explain(): Promise<Refusal> | Refusal;
 }
 
-export interface OwnerWrite<Input, Reply> {
+interface OwnerWrite<Input, Reply> {
   (context: Context, attempt: Attempt, details: Try<Input>): Promise<Reply>;
   statement: Statement;
 }

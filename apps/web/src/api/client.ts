@@ -76,7 +76,7 @@ export async function send<C extends Call>(call: C, input: Input<C>): Promise<Ca
   return (await request(call, input)).json();
 }
 
-export function saveFile(file: Blob, name: string): void {
+function saveFile(file: Blob, name: string): void {
   const link = Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(file),
     download: name,

@@ -1,4 +1,4 @@
-import type { Language } from '@loyalty/rules/format';
+import { type Language, LANGUAGES } from '@loyalty/rules/format';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 import { storage } from './storage';
@@ -39,7 +39,7 @@ export function defineText<Key extends string>(
   area: string,
   text: Record<Key, Wording>,
 ): () => Translate<Key> {
-  for (const language of ['ja', 'en'] as const) {
+  for (const language of LANGUAGES) {
     const entries = Object.entries<Wording>(text).map(([key, wording]) => [key, wording[language]]);
     i18next.addResourceBundle(language, area, Object.fromEntries(entries));
   }

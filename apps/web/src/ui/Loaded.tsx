@@ -24,7 +24,7 @@ export function Empty({ children }: { children: ReactNode }): ReactNode {
   return <p className="px-4 py-10 text-center text-sm text-quiet">{children}</p>;
 }
 
-export type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
   refetch: () => unknown;
 };
 

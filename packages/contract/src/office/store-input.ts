@@ -64,7 +64,7 @@ export function fieldsOf(store: StoredFields): StoreFields {
   };
 }
 
-export interface StoreProblem extends Record<Language, string> {
+interface StoreProblem extends Record<Language, string> {
   field: StoreField;
 }
 

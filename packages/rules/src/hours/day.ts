@@ -8,7 +8,7 @@ import {
   weekdayHours,
 } from './schedule';
 
-export interface DayHours {
+interface DayHours {
   /** Which of the branch's rules gave the ranges. */
   kind: 'special' | 'unlisted' | 'dayOff' | 'holidayEve' | 'holiday' | 'weekday';
   ranges: HoursRange[];

@@ -4,7 +4,7 @@ import { WEEKDAYS } from './schedule';
 export const HOLIDAY = 7;
 export const HOLIDAY_EVE = 8;
 
-export interface NamedDays {
+interface NamedDays {
   days: number[];
   /** "Weekdays" and "every day" give way to a day that is named outright. */
   general: boolean;

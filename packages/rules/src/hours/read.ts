@@ -11,7 +11,7 @@ export interface WrittenHours {
   closed: string;
 }
 
-export type HoursReading =
+type HoursReading =
   | { ok: true; regular: RegularHours; note: string | null }
   | { ok: false; field: keyof WrittenHours; problem: HoursProblem };
 

@@ -1,7 +1,7 @@
 import { art, colors, type Tone } from '@loyalty/theme/tokens';
 import type { StringKey } from '@/lib/i18n/i18n';
 
-export interface TierLook {
+interface TierLook {
   name: StringKey;
   cheer: StringKey;
   tone: Tone;

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@loyalty/rules/format';
 import type { Member } from '@loyalty/contract/owner';
 import { colors } from '@loyalty/theme/tokens';
 import { useMutation } from '@tanstack/react-query';
@@ -7,7 +8,6 @@ import { Switch, View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip/Chip';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { isWeb } from '@/lib/env';
-import { LANGUAGES } from '@/lib/i18n/languages';
 import { saveProfile } from '@/src/hooks/account';
 import { chooseLanguage, usePreferences } from '@/src/state/preferences';
 import { notifyFailure } from '@/src/state/toast';

@@ -4,13 +4,13 @@ import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/schema';
 import type { VoucherTerms } from '../vouchers/issue';
 
-export interface Prize extends VoucherTerms {
+interface Prize extends VoucherTerms {
   id: string;
   tier: number;
   weight: number;
 }
 
-export interface DrawSetup {
+interface DrawSetup {
   paused: boolean;
   prizes: Prize[];
 }

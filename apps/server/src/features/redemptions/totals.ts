@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../platform/database/schema';
 import type { Job } from '../../platform/jobs';
 
-export type Measure = 'redeemed' | `issued ${VoucherSource}` | `tier ${number}`;
+type Measure = 'redeemed' | `issued ${VoucherSource}` | `tier ${number}`;
 
 // Longer than any write stays uncommitted, so that nothing more can arrive in an hour once it is totalled.
 const SETTLED_AFTER_MS = 5 * MINUTE_MS;

@@ -50,7 +50,7 @@ export async function stoppedDates(db: Db, storeId: string, from: JstDate, to = 
   return stops.map(({ date }) => date);
 }
 
-export interface Slot {
+interface Slot {
   startsAt: string;
   freeSeats: number;
 }

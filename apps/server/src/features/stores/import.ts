@@ -4,13 +4,11 @@ import type { Context } from '../../platform/context';
 import { sheetRefusal } from '../../platform/sheets/errors';
 import { readSheet } from '../../platform/sheets/read';
 import { planImport, type PlannedRow, readRows } from './import-plan';
-import { changeStores, saveRecords } from './records';
+import { changeStores, MAX_CODES_ON_RECORD, saveRecords } from './records';
 import { STORE_COLUMNS } from './sheet-columns';
 
 type Preview = NonNullable<StoreImportReply['preview']>;
 type Counts = Record<PlannedRow['outcome'], number>;
-
-const MAX_CODES_ON_RECORD = 50;
 
 /** Most branches of a chain share their hours, so each reading is sent once. */
 async function previewOf(plan: AsyncIterable<PlannedRow[]>): Promise<Counts & { preview: Preview }> {

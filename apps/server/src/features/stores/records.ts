@@ -10,6 +10,9 @@ import { type Author, type Change, makeChange } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import type { Db, Schema } from '../../platform/database/schema';
 
+/** The record of changes names only this many of the branches that one change touched. */
+export const MAX_CODES_ON_RECORD = 50;
+
 /** The columns of a branch that a form or a sheet sets. */
 export type StoreRecord = Omit<Selectable<Schema['stores']>, 'pinHash' | 'closedDownAt'>;
 

@@ -7,11 +7,10 @@ import type { Author } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import type { Db } from '../../platform/database/schema';
 import { Refusal } from '../../platform/refusal';
-import { changeStores } from './records';
+import { changeStores, MAX_CODES_ON_RECORD } from './records';
 
 // Every phone downloads the coming special dates with the branches.
 const MAX_BRANCH_DAYS = 100_000;
-const MAX_CODES_ON_RECORD = 50;
 
 /** The span's branches, and how the record of changes describes it. */
 async function resolveSpan(

@@ -107,8 +107,3 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactNode
     </label>
   );
 }
-
-export function CheckboxField<V extends FieldValues>(props: BoundProps<V>): ReactNode {
-  const { field } = useBoundField(props);
-  return <Checkbox label={props.label} checked={Boolean(field.value)} onChange={field.onChange} />;
-}
