@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { balanceOnHome, button, loseNextReply, openTab, seesButton } from './support/app';
+import { cacheHolds } from './support/cache';
 import { sees, useStage } from './support/stage';
 
 const { server, open } = await useStage();
@@ -14,9 +15,6 @@ async function openWith(points, path = '/') {
     );
   return { page, ledger };
 }
-
-const cacheHolds = (page, text) =>
-  page.waitForFunction((part) => sessionStorage.getItem('cache')?.includes(part), text);
 
 test.each([25, 10])(
   'a draw whose reply is lost costs 10 of %i points once, after a restart too',

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { listStores } from '@loyalty/contract/stores';
 import Encoding from 'encoding-japanese';
 import { expect, it } from 'vitest';
+import { chooseFile, fill, press } from './support/console';
 import { expectAccessible, sees, useStage } from './support/stage';
 
 // The small hours of Coming of Age Day, a Monday.
@@ -16,24 +17,22 @@ const SHEET = `店舗一覧,,,,,,,
 003,石垣店,沖縄県石垣市見本3,24.34,124.16,,,
 `;
 
-function asExcelSavesIt(text) {
+function chooseAsExcelSavesIt(page, text) {
   const codes = Encoding.stringToCode(text.replaceAll('\n', '\r\n'));
-  const buffer = Buffer.from(Encoding.convert(codes, { from: 'UNICODE', to: 'SJIS' }));
-  return { name: '店舗一覧.csv', mimeType: 'application/vnd.ms-excel', buffer };
+  const bytes = Buffer.from(Encoding.convert(codes, { from: 'UNICODE', to: 'SJIS' }));
+  return chooseFile(page, '店舗一覧.csv', 'application/vnd.ms-excel', bytes);
 }
 
-const choose = (page, file) => page.locator('input[type=file]').setInputFiles(file);
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const seesInRow = (page, name, text) => page.getByRole('row', { name }).getByText(text).waitFor();
 const listed = async () => (await server.ok(listStores)).items;
 
 it("takes branches from Excel's CSV to their status in the app", async () => {
   const office = await openConsole('/stores/import');
-  await choose(office, asExcelSavesIt(SHEET.replace('17時～23時', '17時～LAST')));
+  await chooseAsExcelSavesIt(office, SHEET.replace('17時～23時', '17時～LAST'));
   await seesInRow(office, /^5 営業時間/, 'has no closing time');
   expect(await office.getByRole('button', { name: 'Import', exact: true }).count()).toBe(0);
 
-  await choose(office, asExcelSavesIt(SHEET));
+  await chooseAsExcelSavesIt(office, SHEET);
   await seesInRow(office, '髙田馬場店', 'Holiday eves 17:00-26:00 (L.O. 25:30)');
   await sees(office, 'ignored: 担当者');
   await expectAccessible(office);
@@ -51,18 +50,13 @@ it('exports a file that would change nothing', async () => {
   const office = await openConsole('/stores');
   const [download] = await Promise.all([office.waitForEvent('download'), press(office, 'Export CSV')]);
   await office.getByRole('link', { name: 'Import a sheet' }).click();
-  await choose(office, {
-    name: 'branches.csv',
-    mimeType: 'text/csv',
-    buffer: await readFile(await download.path()),
-  });
+  await chooseFile(office, 'branches.csv', 'text/csv', await readFile(await download.path()));
   await sees(office, 'This file would change nothing.');
 });
 
 it('adds, edits and closes down a branch', async () => {
   const office = await openConsole('/stores');
   await press(office, 'Add a branch');
-  const fill = (label, text) => office.getByLabel(label, { exact: true }).fill(text);
   const typed = {
     Code: '001',
     Name: '天満店',
@@ -71,22 +65,22 @@ it('adds, edits and closes down a branch', async () => {
     Longitude: '34.7',
     Hours: '17時〜26時',
   };
-  for (const [label, text] of Object.entries(typed)) await fill(label, text);
+  for (const [label, text] of Object.entries(typed)) await fill(office, label, text);
   await sees(office, 'Mon-Sun 17:00-26:00');
   await press(office, 'Save');
   await sees(office, 'are swapped');
   await expectAccessible(office);
 
-  await fill('Latitude', '34.7');
-  await fill('Longitude', '135.51');
+  await fill(office, 'Latitude', '34.7');
+  await fill(office, 'Longitude', '135.51');
   await press(office, 'Save');
   await sees(office, 'Another branch has that code.');
-  await fill('Code', '004');
+  await fill(office, 'Code', '004');
   await press(office, 'Save');
   await office.getByRole('heading', { name: '天満店' }).waitFor();
 
   await press(office, 'Edit');
-  await fill('Closed days', '火曜');
+  await fill(office, 'Closed days', '火曜');
   await press(office, 'Save');
   await office.getByRole('dialog').waitFor({ state: 'detached' });
   await sees(office, 'Closed: Tue');

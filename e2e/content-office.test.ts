@@ -5,17 +5,13 @@ import { scanReceipt } from '@loyalty/contract/receipts';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { addTestStore } from '../apps/server/test/stores';
-import { button } from './support/app';
+import { chooseFile, fill, press } from './support/console';
 import { expectAccessible, sees, useStage } from './support/stage';
 
 const { server, openConsole } = await useStage();
 
-const press = (page, name) => button(page, name).click();
-const fill = (page, label, text) => page.getByLabel(label, { exact: true }).fill(text);
 const seesInRow = (page, name, text) =>
   page.getByRole('row', { name }).getByText(text, { exact: true }).waitFor();
-const choose = (page, name, mimeType, content) =>
-  page.locator('input[type=file]').setInputFiles({ name, mimeType, buffer: Buffer.from(content) });
 
 it('schedules news with a picture, then publishes and withdraws it', async () => {
   const published = async () => (await server.ok(listNews)).items;
@@ -24,10 +20,10 @@ it('schedules news with a picture, then publishes and withdraws it', async () =>
   await fill(office, 'Title', '月見つくね');
   await fill(office, 'Text', '新登場');
   await fill(office, 'Publish at', '2027-02-01T17:00');
-  await choose(office, 'notes.png', 'image/png', 'not a picture');
+  await chooseFile(office, 'notes.png', 'image/png', 'not a picture');
   await sees(office, 'Choose a JPEG, PNG or WebP picture.');
   const picture = sharp({ create: { width: 320, height: 180, channels: 3, background: 'orange' } });
-  await choose(office, 'tsukune.png', 'image/png', await picture.png().toBuffer());
+  await chooseFile(office, 'tsukune.png', 'image/png', await picture.png().toBuffer());
   await expect
     .poll(() => office.getByRole('img', { name: 'Picture' }).evaluate((image) => image.naturalWidth), {
       timeout: 20_000,
@@ -103,10 +99,10 @@ it('refuses a rounded receipt sheet, and imports the real one', async () => {
   const sheet = (code) => `レシート番号,店舗コード,本数,来店日時\n${code},${store.code},6,2027/1/5 19:30\n`;
   const office = await openConsole('/tills');
   await office.getByRole('link', { name: 'Import receipts' }).click();
-  await choose(office, 'receipts.csv', 'text/csv', sheet('9.0072E+15'));
+  await chooseFile(office, 'receipts.csv', 'text/csv', sheet('9.0072E+15'));
   await sees(office, 'a spreadsheet has rounded');
   await expectAccessible(office);
-  await choose(office, 'receipts.csv', 'text/csv', sheet('9007199254740993'));
+  await chooseFile(office, 'receipts.csv', 'text/csv', sheet('9007199254740993'));
   await press(office, 'Import');
   await sees(office, 'The file was imported.');
   const { token } = await server.member();

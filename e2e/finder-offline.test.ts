@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addChain } from '../apps/server/test/chain';
 import { balanceOnHome, openTab } from './support/app';
+import { cacheHolds } from './support/cache';
 import { sees, useStage } from './support/stage';
 import { chip, listed, star } from './support/stores';
 
@@ -22,9 +23,6 @@ async function openStores() {
     ).map(({ name }) => name);
   return { page, starred };
 }
-
-const cacheHolds = (page, text) =>
-  page.waitForFunction((part) => sessionStorage.getItem('cache')?.includes(part), text);
 
 test('stars set offline show at once, outlive a restart, and reach the server when it is back', async () => {
   const { page, starred } = await openStores();

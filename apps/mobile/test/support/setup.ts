@@ -48,6 +48,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The phone starts on a fixed day, and its server with it, so that no test meets a real birth month or midnight.
+const realNow = Date.now;
+const aheadMs = Date.parse('2027-01-06T12:00:00+09:00') - realNow();
+Date.now = () => realNow() + aheadMs;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
