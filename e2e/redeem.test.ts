@@ -103,9 +103,9 @@ test('five wrong PINs lock the sheet for ten minutes, through a restart and a re
 test("the stamp's clock runs for two minutes, and then it reads as used earlier", async () => {
   const { page } = await atTheTill();
   const saved = [];
-  page.on('request', async (request) => {
-    if (request.url().endsWith('/redeem'))
-      saved.push(await page.evaluate(() => JSON.stringify(localStorage)));
+  await page.route('**/redeem', async (route) => {
+    saved.push(await page.evaluate(() => JSON.stringify(localStorage)));
+    await route.continue();
   });
   await enter(page, PIN);
   await seesLiveStamp(page);
