@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { csvStream, keptAsText, type CsvCell } from '../../platform/sheets/csv';
 import { linesAfter, positionOf } from './books';
 
-const BATCH_ROWS = 250;
+const BATCH_ROWS = 80;
 
 const SOURCE_NAMES: Record<VoucherSource, string> = {
   draw: '抽選',
@@ -35,7 +35,7 @@ async function* batches(context: Context, selection: Selection): AsyncGenerator<
     const lines = await linesAfter(context, selection, last ? positionOf(last) : null, BATCH_ROWS);
     yield lines.map((line) => CELLS.map((cell) => cell(line)));
     last = lines[BATCH_ROWS - 1];
-    await sleep(1);
+    await sleep(2);
   } while (last);
 }
 
