@@ -19,7 +19,7 @@ import { regionName } from './regionName';
 import { Star } from './Star';
 import { StatusLine } from './StatusLine';
 
-const TILE = 'min-w-20 flex-1 items-center justify-center gap-1 rounded-button bg-accent-tint px-2 py-2.5';
+const TILE = 'min-w-20 grow items-center justify-center gap-1 rounded-button bg-accent-tint px-2 py-2.5';
 
 function Caption({ text }: { text: string }): ReactNode {
   return <Text className="text-center text-xs font-semibold text-accent">{text}</Text>;
