@@ -1,14 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { preloadScreens } from '@/app/navigation/lazyScreen';
 import { push } from '@/lib/push';
 import { keychain, launch, openTab, relaunch, tap } from './support/phone';
 import { serverForFile } from './support/server';
 
 const server = serverForFile();
 
-// With a cold cache, compiling the screens takes longer than a query waits.
-beforeAll(preloadScreens);
 afterEach(() => jest.restoreAllMocks());
 
 const plainStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { App } from '@/app/App';
+import { preloadScreens } from '@/app/navigation/lazyScreen';
 import { queryClient } from '@/src/hooks/cache/queryClient';
 import { dismissToast } from '@/src/state/toast';
 
@@ -49,6 +50,9 @@ export async function tap(name: string | RegExp, role = 'button') {
 export async function openTab(name: string) {
   await userEvent.press(await screen.findByLabelText(name));
 }
+
+// With an empty cache, compiling a screen takes longer than a test waits for it.
+beforeAll(preloadScreens);
 
 // Each test gets a new phone.
 afterEach(async () => {
