@@ -6,6 +6,7 @@ import { audit } from './audit';
 const server = await useServer({ demo: true });
 const business = await openForBusiness(server.ok, await server.officeToken(), server.now());
 const regular = await becomeRegular(server.ok, business, server.now());
+await server.runJobs();
 const mine = `owner_id = '${regular.ownerId}'`;
 const used = `id = '${regular.holds.used[0]}'`;
 
@@ -25,6 +26,7 @@ test.each([
   ['used at most once', `update vouchers set confirmation_number = '0' where ${used}`, 'vouchers'],
   ['used at most once', `update vouchers set expires_at = used_at where ${used}`, 'vouchers'],
   ['used at most once', `insert into idempotency_keys select owner_id, key || '2', binding, reply from idempotency_keys where ${mine}`, 'idempotency_keys'],
+  ["day's totals", `update branch_day_totals set yen = yen + 1`, 'branch_day_totals'],
   ['A quest pays once', `delete from quest_claims where ${mine}`, 'quest_claims'],
   ['A skewer total', `update receipt_entries set skewers = 7 where ${mine}`, 'receipt_entries'],
   ['A receipt counts once', `update receipts set spent = false where code = '${regular.code}'`, 'receipts'],
@@ -40,5 +42,5 @@ test.each([
   await server.sql(damage);
   const findings = await audit(server.context.db, server.now());
   expect(findings.map((finding) => finding.rule)).toEqual([expect.stringContaining(rule)]);
-  expect(findings[0].examples[0]).toMatch(/^(owner|voucher|branch) \S+/);
+  expect(findings[0].examples[0]).toMatch(/^(owner|voucher|branch|day) \S+/);
 });

@@ -58,6 +58,15 @@ const checks = (now: number): [rule: string, subject: string, query: string][] =
      select reply #>> '{voucher,id}' from idempotency_keys where binding like 'redeem %' group by 1 having count(*) > 1`,
   ],
   [
+    "A finished day's totals equal its lines",
+    'day',
+    `select business_day from branch_day_totals kept full join (
+       select business_day, store_id, count(*), sum(face_value_yen) as yen from redemptions
+       where business_day <= (select max(business_day) from branch_day_totals) group by 1, 2
+     ) counted using (business_day, store_id)
+     where (kept.count, kept.yen) is distinct from (counted.count, counted.yen)`,
+  ],
+  [
     'A quest pays once',
     'owner',
     `select owner_id from quest_claims

@@ -3,7 +3,7 @@ import { toIso } from '@loyalty/rules/jst';
 import type { Context } from './context';
 import type { Statement } from './database/database';
 import { isUniqueViolation } from './database/errors';
-import { gather } from './database/gather';
+import { defineGathered } from './database/gathered';
 import { Refusal } from './refusal';
 import { confirmOwner, type Owner } from './sessions';
 
@@ -40,25 +40,14 @@ interface OwnerWrite<Input, Reply> {
   statement: Statement;
 }
 
-type Request = { ownerId: string; values: unknown[] };
 type Outcome = { ownerId: string; reply: { code?: RefusalCode } };
 
-const SHARED_COLUMNS = {
-  owner_id: 'uuid',
-  token_epoch: 'int',
-  key: 'text',
-  binding: 'text',
-  now: 'timestamptz',
-};
+const SHARED_COLUMNS = { token_epoch: 'int', key: 'text', binding: 'text', now: 'timestamptz' };
 
-function buildStatement<Input>({ name, columns, steps }: Definition<Input>): Statement {
-  const all = Object.entries<string>({ ...SHARED_COLUMNS, ...columns });
-  // The sub-selects hide the batch's size from the planner, which would otherwise plan every batch anew.
-  const arrays = all.map(([, type], index) => `(select $${index + 1}::${type}[])`);
-  const text = `
+const statementText = (asked: string, steps: string): string => `
     with request as (
       select asked.*, owner.point_balance
-      from unnest(${arrays.join(', ')}) as asked (${all.map(([column]) => column).join(', ')})
+      from ${asked}
       cross join lateral (
         select point_balance from owners
         where id = asked.owner_id and token_epoch = asked.token_epoch for no key update
@@ -70,8 +59,6 @@ function buildStatement<Input>({ name, columns, steps }: Definition<Input>): Sta
       where key is not null and not outcome.reply ? 'code'
     )
     select owner_id as "ownerId", reply from outcome`;
-  return { name, text };
-}
 
 async function firstSuccess(context: Context, { owner, key }: Attempt, binding: string): Promise<unknown> {
   if (key === null) return undefined;
@@ -90,29 +77,15 @@ async function firstSuccess(context: Context, { owner, key }: Attempt, binding: 
  * the owner, does its steps and saves the reply under the Idempotency-Key. Only when it does nothing
  * are more queries spent on finding out why.
  */
-export function defineOwnerWrite<Input extends object, Reply>(
-  definition: Definition<Input>,
-): OwnerWrite<Input, Reply> {
-  const statement = buildStatement(definition);
-  const inputNames = Object.keys(definition.columns) as (keyof Input)[];
-  const gatherers = new WeakMap<Context, (request: Request) => Promise<Outcome | undefined>>();
-
-  function submit(context: Context, request: Request): Promise<Outcome | undefined> {
-    const gatherer =
-      gatherers.get(context) ??
-      gather((batch: Request[]) =>
-        context.run<Outcome>(
-          statement,
-          request.values.map((_, column) => batch.map(({ values }) => values[column])),
-        ),
-      );
-    gatherers.set(context, gatherer);
-    return gatherer(request).catch((error: unknown) => {
-      // Another process committed the same key first; its reply is found below.
-      if (isUniqueViolation(error)) return undefined;
-      throw error;
-    });
-  }
+export function defineOwnerWrite<Input extends object, Reply>({
+  name,
+  columns,
+  steps,
+}: Definition<Input>): OwnerWrite<Input, Reply> {
+  const submit = defineGathered<Outcome>(name, { ...SHARED_COLUMNS, ...columns }, (asked) =>
+    statementText(asked, steps),
+  );
+  const inputNames = Object.keys(columns) as (keyof Input)[];
 
   async function write(
     context: Context,
@@ -120,17 +93,14 @@ export function defineOwnerWrite<Input extends object, Reply>(
     { target = '', input, explain }: Try<Input>,
   ): Promise<Reply> {
     const { owner, key, now } = attempt;
-    const binding = `${statement.name} ${target}`;
+    const binding = `${name} ${target}`;
     if (input) {
-      const values = [
-        owner.ownerId,
-        owner.tokenEpoch,
-        key,
-        binding,
-        toIso(now),
-        ...inputNames.map((name) => input[name]),
-      ];
-      const outcome = await submit(context, { ownerId: owner.ownerId, values });
+      const values = [owner.tokenEpoch, key, binding, toIso(now), ...inputNames.map((each) => input[each])];
+      const outcome = await submit(context, owner.ownerId, ...values).catch((error: unknown) => {
+        // Another process committed the same key first; its reply is found below.
+        if (isUniqueViolation(error)) return undefined;
+        throw error;
+      });
       if (outcome?.reply.code) throw new Refusal(outcome.reply.code, outcome.reply);
       if (outcome) return outcome.reply as Reply;
     }
@@ -140,5 +110,5 @@ export function defineOwnerWrite<Input extends object, Reply>(
     throw await explain();
   }
 
-  return Object.assign(write, { statement });
+  return Object.assign(write, { statement: submit.statement });
 }

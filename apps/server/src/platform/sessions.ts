@@ -1,5 +1,5 @@
 import type { Context } from './context';
-import type { Statement } from './database/database';
+import { defineGathered } from './database/gathered';
 import { Refusal } from './refusal';
 import { sha256 } from './secret';
 import type { Bearer } from './tokens';
@@ -22,15 +22,17 @@ export interface Till {
   name: string;
 }
 
-const OWNER_IS_CURRENT: Statement = {
-  name: 'owner-is-current',
-  text: 'select from owners where id = $1 and token_epoch = $2',
-};
+const findCurrent = defineGathered(
+  'current-owner',
+  { token_epoch: 'int' },
+  (asked) => `
+    select owner_id as "ownerId" from ${asked}
+    where token_epoch = (select token_epoch from owners where id = owner_id)`,
+);
 
 /** A token ends early when its owner is merged or deleted, or changes their password. */
 export async function confirmOwner(context: Context, { ownerId, tokenEpoch }: Owner): Promise<void> {
-  const rows = await context.run(OWNER_IS_CURRENT, [ownerId, tokenEpoch]);
-  if (rows.length === 0) throw new Refusal('UNAUTHORIZED');
+  if (!(await findCurrent(context, ownerId, tokenEpoch))) throw new Refusal('UNAUTHORIZED');
 }
 
 export function findStaff({ db }: Context, { id, epoch }: Bearer): Promise<Staff | undefined> {

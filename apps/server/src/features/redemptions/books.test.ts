@@ -73,6 +73,18 @@ test('a night is one business day, on screen and in the sheet', async () => {
   expect(rowsOf(await ask(exportRedemptions, days('2027-01-07')))).toHaveLength(1);
 });
 
+test("a branch's days are the same before and after they are totalled", async () => {
+  const period = days('2027-01-08', '2027-01-09');
+  const before = await ask(listDayTotals, period);
+  for (const time of ['2027-01-09T05:05:00', '2027-01-10T05:04:59', '2027-01-10T05:05:00']) {
+    at(time);
+    for (const page of await Promise.all([1, 2].map(() => ask(listDayTotals, period))))
+      expect(page).toEqual(before);
+    expect(await ask(getRedeemedTotal, { ...period, storeId: shinjuku.id })).toEqual({ count: 3, yen: 1500 });
+  }
+  expect(await server.sql('select from branch_day_totals')).toHaveLength(3);
+});
+
 test('a branch sign-in sees only its own branch', async () => {
   const { token } = await branchSignIn(server, shibuya.id);
   const query = days('2027-01-08', '2027-01-09');
@@ -177,7 +189,11 @@ test('pages and the sheet lose and repeat nothing, even among lines of one insta
       .map((row) => row[4]),
   ).toEqual(numbers);
   expect(await everyPage(listRedemptions, { ...period, storeId: shibuya.id })).toHaveLength(375);
-  const totals = await everyPage(listDayTotals, period);
-  expect(new Set(totals.map(({ businessDay, storeCode }) => businessDay + storeCode)).size).toBe(150);
-  expect(totals.map(({ count }) => count)).toEqual(Array(150).fill(5));
+  // Before any of those days is totalled, with a page that spans both kinds, and after all are.
+  for (const time of ['2027-07-01T20:00:00', '2027-08-20T20:00:00', '2027-12-31T20:00:00']) {
+    at(time);
+    const totals = await everyPage(listDayTotals, period);
+    expect(new Set(totals.map(({ businessDay, storeCode }) => businessDay + storeCode)).size).toBe(150);
+    expect(totals.map(({ count }) => count)).toEqual(Array(150).fill(5));
+  }
 });

@@ -1,22 +1,14 @@
-import { date, digits, instant, line, type Page } from '@loyalty/contract/fields';
-import type { DayTotal, Redemption, Selection, Total } from '@loyalty/contract/office/redemptions';
+import { digits, instant, type Page } from '@loyalty/contract/fields';
+import type { Redemption, Selection } from '@loyalty/contract/office/redemptions';
 import { toIso } from '@loyalty/rules/jst';
 import { CONFIRMATION_DIGITS } from '@loyalty/rules/redemption';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context';
 import { readCursor, toPage } from '../../platform/cursor';
 import type { Statement } from '../../platform/database/database';
-import type { Db } from '../../platform/database/schema';
-import { boundsOf, totalsOf } from './totals';
+import { boundsOf } from './totals';
 
 const PAGE_SIZE = 100;
-
-/** Selects the `Total` of some vouchers or redemptions. */
-export const SUMS = [
-  sql<number>`count(*)`.as('count'),
-  sql<number>`coalesce(sum(face_value_yen), 0)`.as('yen'),
-];
 
 const lines = (name: string, condition: string, limit: string): Statement => ({
   name,
@@ -65,33 +57,3 @@ export async function linePage(
 
 export const lineNumbered = async (context: Context, number: string): Promise<Redemption | null> =>
   (await context.run<Redemption>(BY_NUMBER, [number])).at(-1) ?? null;
-
-/** The index gives the days in order, so a page reads only the days that it shows. */
-export async function dayTotalPage(db: Db, selection: Selection, cursor?: string): Promise<Page<DayTotal>> {
-  const [lastDay, afterCode] = readCursor(cursor, z.tuple([date, line(100)])) ?? [selection.to, ''];
-  const [start, end] = boundsOf({ from: selection.from, to: lastDay });
-  const scope = selection.storeId
-    ? sql`store_id = ${selection.storeId} and used_at >= ${start} and used_at < ${end}`
-    : sql`business_day between ${selection.from} and ${lastDay}`;
-  const { rows } = await sql<DayTotal>`
-    select days.*, store.* from (
-      select business_day, store_id, ${sql.join(SUMS)} from redemptions where ${scope}
-      group by business_day, store_id order by business_day desc, store_id desc
-    ) days
-    cross join lateral (select code as store_code, name as store_name from stores where id = store_id limit 1) store
-    where business_day < ${lastDay} or store_code > ${afterCode}
-    order by business_day desc, store_code limit ${PAGE_SIZE + 1}`.execute(db);
-  return toPage(rows, PAGE_SIZE, ({ businessDay, storeCode }) => [businessDay, storeCode]);
-}
-
-export async function redeemedTotal(db: Db, selection: Selection, now: number): Promise<Total> {
-  if (!selection.storeId) return (await totalsOf(db, selection, now))('redeemed');
-  const [start, end] = boundsOf(selection);
-  return db
-    .selectFrom('redemptions')
-    .select(SUMS)
-    .where('storeId', '=', selection.storeId)
-    .where('usedAt', '>=', start)
-    .where('usedAt', '<', end)
-    .executeTakeFirstOrThrow();
-}

@@ -5,7 +5,6 @@ import { MINUTE_MS, toIso } from '@loyalty/rules/jst';
 import { VOUCHER_SOURCES } from '@loyalty/rules/voucher';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { SUMS } from './books';
 import { totalsOf } from './totals';
 
 const MOST_COUNTED_AFRESH = 20_000;
@@ -16,7 +15,7 @@ const outstanding = ({ cache, db }: Context, now: number): Promise<Report['outst
   cache.get('outstanding', now, async () => {
     const total = await db
       .selectFrom('vouchers')
-      .select(SUMS)
+      .select([sql<number>`count(*)`.as('count'), sql<number>`coalesce(sum(face_value_yen), 0)`.as('yen')])
       .where('state', '=', sql.lit('usable'))
       .where('expiresAt', '>', toIso(now))
       .executeTakeFirstOrThrow();

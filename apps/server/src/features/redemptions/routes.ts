@@ -11,7 +11,8 @@ import { redeemVoucher } from '@loyalty/contract/vouchers';
 import type { Feature } from '../../platform/feature';
 import { branchInScope, type Staff } from '../../platform/sessions';
 import { nameDownload } from '../../platform/sheets/csv';
-import { dayTotalPage, linePage, redeemedTotal } from './books';
+import { linePage } from './books';
+import { closeFinishedDays, dayTotalPage, redeemedTotal } from './day-totals';
 import { redemptionSheet } from './export';
 import { assignPins } from './pins';
 import { redeem } from './redeem';
@@ -25,7 +26,7 @@ const inScope = (staff: Staff, { from, to, storeId }: Selection): Selection => (
 });
 
 export const redemptions: Feature = {
-  jobs: [closeFinishedHours],
+  jobs: [closeFinishedHours, closeFinishedDays],
   routes(api, context) {
     const { db } = context;
     api.on(redeemVoucher, (call) => redeem(context, call, { voucherId: call.params.id, ...call.body }));
@@ -40,7 +41,9 @@ export const redemptions: Feature = {
     }));
 
     api.on(listRedemptions, ({ staff, query }) => linePage(context, inScope(staff, query), query.cursor));
-    api.on(listDayTotals, ({ staff, query }) => dayTotalPage(db, inScope(staff, query), query.cursor));
+    api.on(listDayTotals, ({ staff, query, now }) =>
+      dayTotalPage(db, inScope(staff, query), now, query.cursor),
+    );
     api.on(getRedeemedTotal, ({ staff, query, now }) => redeemedTotal(db, inScope(staff, query), now));
     api.on(exportRedemptions, async ({ staff, query, reply }) => {
       const selection = inScope(staff, query);

@@ -8,7 +8,7 @@ import type { Job } from '../../platform/jobs';
 type Measure = 'redeemed' | `issued ${VoucherSource}` | `tier ${number}`;
 
 // Longer than any write stays uncommitted, so that nothing more can arrive in an hour once it is totalled.
-const SETTLED_AFTER_MS = 5 * MINUTE_MS;
+export const SETTLED_AFTER_MS = 5 * MINUTE_MS;
 const BATCH_MS = 3 * HOUR_MS;
 
 const hourOf = (instant: number): number => instant - (instant % HOUR_MS);

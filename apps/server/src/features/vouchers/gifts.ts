@@ -2,7 +2,7 @@ import { birthdayMonthAt, isBirthdayDue } from '@loyalty/rules/birthday';
 import { mailboxOf } from '@loyalty/rules/text';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Statement } from '../../platform/database/database';
+import { defineGathered } from '../../platform/database/gathered';
 import type { Db } from '../../platform/database/schema';
 import { JOB_BATCH, type Job } from '../../platform/jobs';
 import { keyedHash } from '../../platform/secret';
@@ -74,14 +74,19 @@ export const grantMissedBirthday = (context: Context, ownerId: string, now: numb
     await grantBirthdays(context, tx, [ownerId], now);
   });
 
-const BIRTHDAY: Statement = {
-  name: 'birthday',
-  text: 'select birth_month as "birthMonth", birthday_year as "birthdayYear" from members where owner_id = $1',
-};
+const readBirthday = defineGathered<{ ownerId: string; birthMonth: number; birthdayYear: number }>(
+  'birthday',
+  {},
+  (asked) => `
+    select owner_id as "ownerId", member.* from ${asked} cross join lateral (
+      select birth_month as "birthMonth", birthday_year as "birthdayYear" from members
+      where owner_id = asked.owner_id limit 1
+    ) member`,
+);
 
 /** Call it before listing a member's vouchers, since the night's job runs hours after the month begins. */
 export async function grantBirthdayIfDue(context: Context, ownerId: string, now: number): Promise<void> {
-  const [member] = await context.run<{ birthMonth: number; birthdayYear: number }>(BIRTHDAY, [ownerId]);
+  const member = await readBirthday(context, ownerId);
   if (member && isBirthdayDue(member, now)) await grantMissedBirthday(context, ownerId, now);
 }
 

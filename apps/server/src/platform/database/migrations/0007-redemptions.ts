@@ -25,6 +25,14 @@ create table hourly_totals (
   yen bigint not null,
   primary key (hour, measure)
 );
+create table branch_day_totals (
+  business_day date not null,
+  store_id uuid not null references stores,
+  count int not null,
+  yen bigint not null,
+  primary key (business_day, store_id)
+);
+create index branch_day_totals_by_store on branch_day_totals (store_id, business_day);
 create index vouchers_by_issue on vouchers (issued_at);
 create index draw_plays_by_time on draw_plays (played_at);
 

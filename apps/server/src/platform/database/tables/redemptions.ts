@@ -11,4 +11,5 @@ export interface RedemptionTables {
     faceValueYen: number;
   };
   hourlyTotals: { hour: string; measure: string; count: number; yen: number };
+  branchDayTotals: { businessDay: string; storeId: string; count: number; yen: number };
 }
