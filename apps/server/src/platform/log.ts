@@ -1,7 +1,8 @@
 import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
-const BUFFER_BYTES = 64 * 1024;
+// The writer measures its whole buffer again for every line, so a larger one is slower.
+const BUFFER_BYTES = 4 * 1024;
 
 /** JSON lines on standard output, written when the buffer fills or a second has passed. */
 export function createLog(settings: Settings, stream?: DestinationStream): Logger {
@@ -14,6 +15,6 @@ export function createLog(settings: Settings, stream?: DestinationStream): Logge
       },
     },
     stream ??
-      destination({ sync: false, minLength: BUFFER_BYTES, maxWrite: 2 * BUFFER_BYTES, periodicFlush: 1000 }),
+      destination({ sync: false, minLength: BUFFER_BYTES, periodicFlush: 1000 }),
   );
 }
