@@ -134,7 +134,7 @@ class ClauseReader {
       refuse(isInside ? 'rangesOverlap' : 'addOrReplace', quote);
     }
     if (this.clause.ranges.length === 0) this.hoursDepth = this.depth;
-    this.clause.ranges.push({ ...range, quote, standsApart });
+    this.clause.ranges.push({ quote, standsApart, ...range });
     this.clause.end = last.end;
   }
 

@@ -106,7 +106,7 @@ export function splitIntoWords(text: string): Word[] {
     const setOff = setOffRemarkAt(text, start);
     const known = setOff ? null : knownWordAt(text, start);
     if (known) {
-      if (known.meaning) words.push({ ...known.meaning, start, end: start + known.length });
+      if (known.meaning) words.push({ start, end: start + known.length, ...known.meaning });
       start += known.length;
     } else {
       const remark = setOff ?? looseRemarkAt(text, start, words);

@@ -52,7 +52,7 @@ export async function readMe(context: Context, ownerId: string, now: number): Pr
     activeQuestCount: await runningQuestCount(context, now),
     pinLockedUntil: pinLockedUntil && toMs(pinLockedUntil) > now ? pinLockedUntil : null,
     member:
-      email === null ? null : { ...profile, authSubject: email, rankStage: rankStageOf(profile.skewerTotal) },
+      email === null ? null : { authSubject: email, rankStage: rankStageOf(profile.skewerTotal), ...profile },
     chain: chainOf(context.settings),
   };
 }

@@ -42,7 +42,7 @@ type Row = Omit<OwnQuest, 'state'> & { claimed: true | null };
 
 function withState({ claimed, ...quest }: Row): OwnQuest {
   if (claimed) return { ...quest, progress: quest.target, state: 'claimed' };
-  return { ...quest, state: quest.progress < quest.target ? 'active' : 'completed' };
+  return { state: quest.progress < quest.target ? 'active' : 'completed', ...quest };
 }
 
 export async function questsOf(context: Context, ownerId: string, now: number): Promise<OwnQuest[]> {

@@ -78,5 +78,5 @@ export async function scan(context: Context, attempt: Attempt, code: string): Pr
         : new Refusal('TOO_OLD');
     },
   });
-  return { ...outcome, rankStage: rankStageOf(outcome.skewerTotal) };
+  return { rankStage: rankStageOf(outcome.skewerTotal), ...outcome };
 }

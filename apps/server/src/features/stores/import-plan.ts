@@ -74,7 +74,7 @@ function keptFields(stored: Stored | undefined, { address }: Partial<StoreFields
 }
 
 function planRow(sheet: StoreSheet, read: ReadRow, stored: Stored | undefined): PlannedRow | null {
-  const fields = { ...keptFields(stored, read.fields), ...read.fields };
+  const fields = Object.assign({}, keptFields(stored, read.fields), read.fields);
   for (const field of read.refused) delete fields[field];
   const { understood, problems } = understandStore(fields);
   sheet.errors.push(...problems.map((problem) => sheet.errorAt(read.row, problem.field, problem)));
@@ -99,11 +99,15 @@ async function storedByCode(db: Db, rows: ReadRow[]): Promise<Map<string | undef
 /** Finds the stored code that a new one may stand for: "001" for "1", or "1" for "001", if the file lacks it. */
 async function lookalikeFinder(db: Db, rows: ReadRow[]): Promise<(code: string) => string | undefined> {
   const inFile = new Set(rows.map(({ fields }) => fields.code));
-  const stored = await db.selectFrom('stores').select('code').execute();
+  // As one value, which is far cheaper to receive than a row for each branch.
+  const { codes } = await db
+    .selectFrom('stores')
+    .select(sql<string[] | null>`json_agg(code)`.as('codes'))
+    .executeTakeFirstOrThrow();
   const byDigits = new Map<string, string>();
   await forEachInSlices(
-    stored,
-    ({ code }) => inFile.has(code) || byDigits.set(withoutLeadingZeros(code), code),
+    codes ?? [],
+    (code) => inFile.has(code) || byDigits.set(withoutLeadingZeros(code), code),
   );
   return (code) => {
     const digits = withoutLeadingZeros(code);

@@ -22,7 +22,7 @@ async function previewOf(plan: AsyncIterable<PlannedRow[]>): Promise<Counts & { 
       const text = JSON.stringify([hoursText, closedText, note]);
       const reading = indexByText.get(text) ?? preview.readings.push({ ...regularHours, note, written }) - 1;
       indexByText.set(text, reading);
-      preview.rows.push({ ...planned, code, name, reading });
+      preview.rows.push({ code, name, reading, ...planned });
       counts[planned.outcome] += 1;
     }
   }

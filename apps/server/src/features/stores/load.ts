@@ -47,7 +47,7 @@ export async function loadStores(db: Db, which: Which, now: number): Promise<Off
         : query.where('id', '=', sql<string>`any(${'id' in which ? [which.id] : which.ids}::uuid[])`);
   }
   return (await query.execute())
-    .map(({ regularHours, ...store }) => ({ ...store, ...regularHours }))
+    .map(({ regularHours, ...store }) => Object.assign(store, regularHours))
     .sort((a, b) => regionOf(a) - regionOf(b) || compareText(a.code, b.code));
 }
 

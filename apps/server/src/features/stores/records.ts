@@ -35,13 +35,20 @@ export function recordOf(
   fields: StoreFields,
   { prefecture, regularHours, remarks }: Understood,
 ): StoreRecord {
-  const { hours, closed, ...rest } = fields;
+  const { code, name, address, lat, lng, phone, hours, closed, reservationUrl, bookingSeats } = fields;
   const notice = lines(fields.notice);
   const note = [remarks, notice].filter(Boolean).join('\n') || null;
   const kana = fields.kana || null;
   return {
-    ...rest,
     id,
+    code,
+    name,
+    address,
+    lat,
+    lng,
+    phone,
+    reservationUrl,
+    bookingSeats,
     kana,
     prefecture,
     hoursText: lines(hours),
