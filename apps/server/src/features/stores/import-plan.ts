@@ -25,6 +25,8 @@ export interface PlannedRow {
 }
 
 type StoreSheet = Sheet<StoreField>;
+/** The row on which each of the file's codes first appears. */
+type FirstRows = Map<string, number>;
 type Stored = StoreRecord & { closedDownAt: string | null };
 
 interface ReadRow {
@@ -39,20 +41,23 @@ const BATCH_ROWS = 50;
 const NO_FIELDS = storeFields.partial().parse({});
 export const withoutLeadingZeros = (code: string): string => code.replace(/^0+(?=\d+$)/, '');
 
-function readRow(sheet: StoreSheet, { row, cells }: SheetRow<StoreField>): ReadRow {
-  const fields: Record<string, unknown> = {};
+function readRow(sheet: StoreSheet, { row, cells }: SheetRow<StoreField>, firstRows: FirstRows): ReadRow {
+  const fields: Partial<StoreFields> & Record<string, unknown> = {};
   const refused: StoreField[] = [];
+  function refuse(field: StoreField, problem: Wording): void {
+    refused.push(field);
+    sheet.errors.push(sheet.errorAt(row, field, problem));
+  }
+
   for (const field of STORE_FIELDS) {
     const cell = cells[field];
     if (cell === undefined) continue;
     const read = readCell(field, cell);
-    if ('value' in read) {
-      fields[field] = read.value;
-    } else {
-      refused.push(field);
-      sheet.errors.push(sheet.errorAt(row, field, read.problem));
-    }
+    if ('value' in read) fields[field as string] = read.value;
+    else refuse(field, read.problem);
   }
+  const firstRow = fields.code && firstRows.get(fields.code);
+  if (fields.code && firstRow && firstRow < row) refuse('code', repeatedCode(fields.code, firstRow));
   return { row, fields, refused };
 }
 
@@ -97,8 +102,7 @@ async function storedByCode(db: Db, rows: ReadRow[]): Promise<Map<string | undef
 }
 
 /** Finds the stored code that a new one may stand for: "001" for "1", or "1" for "001", if the file lacks it. */
-async function lookalikeFinder(db: Db, rows: ReadRow[]): Promise<(code: string) => string | undefined> {
-  const inFile = new Set(rows.map(({ fields }) => fields.code));
+async function lookalikeFinder(db: Db, inFile: FirstRows): Promise<(code: string) => string | undefined> {
   // As one value, which is far cheaper to receive than a row for each branch.
   const { codes } = await db
     .selectFrom('stores')
@@ -116,31 +120,25 @@ async function lookalikeFinder(db: Db, rows: ReadRow[]): Promise<(code: string) 
   };
 }
 
-/** Checks every cell and code. This needs no database, so it is done before the transaction starts. */
-export async function readRows(sheet: StoreSheet): Promise<ReadRow[]> {
-  const rows: ReadRow[] = [];
-  const rowByCode = new Map<string, number>();
-  await forEachInSlices(sheet.rows, (cells) => {
-    const read = readRow(sheet, cells);
-    const { code } = read.fields;
-    const firstRow = code && rowByCode.get(code);
-    if (code && firstRow) {
-      read.refused.push('code');
-      sheet.errors.push(sheet.errorAt(read.row, 'code', repeatedCode(code, firstRow)));
-    } else if (code) {
-      rowByCode.set(code, read.row);
-    }
-    rows.push(read);
+async function firstRowsOf(sheet: StoreSheet): Promise<FirstRows> {
+  const firstRows: FirstRows = new Map();
+  await forEachInSlices(sheet.rows, ({ row, cells }) => {
+    const read = readCell('code', cells.code ?? '');
+    const code = 'value' in read && (read.value as string);
+    if (code && !firstRows.has(code)) firstRows.set(code, row);
   });
-  return rows;
+  return firstRows;
 }
 
 /** Works out, a batch at a time, what each good row would do. Each bad one adds to the sheet's errors. */
-export async function* planImport(db: Db, sheet: StoreSheet, rows: ReadRow[]): AsyncGenerator<PlannedRow[]> {
-  const lookalikeOf = await lookalikeFinder(db, rows);
-  const missing = NEEDED_FIELDS.filter((field) => sheet.rows[0]?.cells[field] === undefined);
+export async function* planImport(db: Db, sheet: StoreSheet): AsyncGenerator<PlannedRow[]> {
+  const firstRows = await firstRowsOf(sheet);
+  const lookalikeOf = await lookalikeFinder(db, firstRows);
+  const missing = NEEDED_FIELDS.filter((field) => !sheet.columns.includes(field));
 
-  for (const batch of batchesOf(rows, BATCH_ROWS)) {
+  for (const rows of batchesOf(sheet.rows, BATCH_ROWS)) {
+    const batch: ReadRow[] = [];
+    await forEachInSlices(rows, (row) => batch.push(readRow(sheet, row, firstRows)));
     const plan: PlannedRow[] = [];
     const stores = await storedByCode(db, batch);
     await forEachInSlices(batch, (read) => {

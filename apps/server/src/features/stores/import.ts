@@ -3,7 +3,7 @@ import type { Author } from '../../platform/changes';
 import type { Context } from '../../platform/context';
 import { sheetRefusal } from '../../platform/sheets/errors';
 import { readSheet } from '../../platform/sheets/read';
-import { planImport, type PlannedRow, readRows } from './import-plan';
+import { planImport, type PlannedRow } from './import-plan';
 import { changeStores, MAX_CODES_ON_RECORD, saveRecords } from './records';
 import { STORE_COLUMNS } from './sheet-columns';
 
@@ -38,10 +38,9 @@ export async function importStoreSheet(
 ): Promise<StoreImportReply> {
   const sheet = await readSheet(bytes, STORE_COLUMNS);
   const { errors, ignoredColumns } = sheet;
-  const rows = await readRows(sheet);
 
   if (dryRun) {
-    const reply = { ...(await previewOf(planImport(context.db, sheet, rows))), errors, ignoredColumns };
+    const reply = { ...(await previewOf(planImport(context.db, sheet))), errors, ignoredColumns };
     if (errors.length > 0) throw sheetRefusal(errors, reply);
     return reply;
   }
@@ -50,7 +49,7 @@ export async function importStoreSheet(
   return changeStores(context, author, async (tx, record) => {
     const counts = { created: 0, updated: 0, unchanged: 0 };
     const codes: string[] = [];
-    for await (const batch of planImport(tx, sheet, rows)) {
+    for await (const batch of planImport(tx, sheet)) {
       for (const { outcome } of batch) counts[outcome] += 1;
       const changed = batch.filter(({ outcome }) => outcome !== 'unchanged').map((planned) => planned.record);
       if (changed.length > 0 && errors.length === 0) await saveRecords(tx, changed);

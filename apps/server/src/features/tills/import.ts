@@ -19,7 +19,7 @@ const ALL_END_IN_ZERO: Wording = {
 
 const TOTAL_ROW = /^(?:総?合計|小計|(?:grand |sub)?total)$/i;
 
-async function readReceipts(rows: SheetRow<ReceiptField>[], report: Report): Promise<Reported[]> {
+async function readReceipts(rows: Iterable<SheetRow<ReceiptField>>, report: Report): Promise<Reported[]> {
   const receipts: Reported[] = [];
   await forEachInSlices(rows, ({ row, cells }) => {
     if (TOTAL_ROW.test(cells.code ?? '')) return;
@@ -30,7 +30,7 @@ async function readReceipts(rows: SheetRow<ReceiptField>[], report: Report): Pro
       return [];
     });
     if (values.length === FIELDS.length)
-      receipts.push({ ...Object.fromEntries(values), place: row } as Reported);
+      receipts.push({ place: row, ...Object.fromEntries(values) } as Reported);
   });
   return receipts;
 }

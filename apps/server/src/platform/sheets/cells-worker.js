@@ -69,7 +69,7 @@ async function readXlsx() {
   });
 }
 
-/** As JSON in batches, which the main thread can take in between other requests. */
+/** As JSON in batches, which the main thread parses one at a time, between other requests. */
 const inBatches = (rows) =>
   Array.from({ length: Math.ceil(rows.length / ROWS_PER_BATCH) }, (_, index) =>
     JSON.stringify(rows.slice(index * ROWS_PER_BATCH, (index + 1) * ROWS_PER_BATCH)),
@@ -78,7 +78,9 @@ const inBatches = (rows) =>
 const isZip = String.fromCharCode(...bytes.subarray(0, 4)) === 'PK\x03\x04';
 try {
   const sheets = await (isZip ? readXlsx() : readCsv());
-  parentPort.postMessage({ sheets: sheets.map(inBatches) });
+  parentPort.postMessage({
+    sheets: sheets.map((rows) => ({ count: rows.length, batches: inBatches(rows) })),
+  });
 } catch (error) {
   parentPort.postMessage(error instanceof Fault ? error.found : { fault: 'unreadable', row: null });
 }

@@ -2,7 +2,6 @@ import { Worker } from 'node:worker_threads';
 import { MAX_SHEET_BYTES, MAX_SHEET_ROWS } from '@loyalty/contract/sheets';
 import { formatNumber } from '@loyalty/rules/format';
 import { rowError, sheetRefusal, type Wording } from './errors';
-import { forEachInSlices } from './slices';
 
 /** A row that is not empty. `width` counts its cells before the empty ones at its end were dropped. */
 export interface CellRow {
@@ -11,8 +10,13 @@ export interface CellRow {
   width: number;
 }
 
+/** Kept as text and parsed anew on each pass, since 20,000 rows held as objects would stall the collector. */
+export interface CellRows extends Iterable<CellRow> {
+  count: number;
+}
+
 type Fault = keyof typeof FAULTS;
-type Answer = { sheets: string[][] } | { fault: Fault; row: number | null };
+type Answer = { sheets: { count: number; batches: string[] }[] } | { fault: Fault; row: number | null };
 
 export const MAX_ROWS_BEFORE_DATA = 50;
 const MAX_COLUMNS = 1000;
@@ -66,16 +70,15 @@ function askWorker(bytes: Uint8Array): Promise<Answer> {
 }
 
 /** The rows of each sheet in a CSV or xlsx file. */
-export async function readCells(bytes: Uint8Array): Promise<CellRow[][]> {
+export async function readCells(bytes: Uint8Array): Promise<CellRows[]> {
   if (bytes.length > MAX_SHEET_BYTES) throw sheetRefusal([rowError(null, FAULTS.tooLarge)]);
   const answer = await askWorker(bytes);
   if ('fault' in answer) throw sheetRefusal([rowError(answer.row, FAULTS[answer.fault])]);
 
-  const sheets: CellRow[][] = [];
-  for (const batches of answer.sheets) {
-    const rows: CellRow[] = [];
-    await forEachInSlices(batches, (batch) => rows.push(...(JSON.parse(batch) as CellRow[])));
-    sheets.push(rows);
-  }
-  return sheets;
+  return answer.sheets.map(({ count, batches }) => ({
+    count,
+    *[Symbol.iterator](): Generator<CellRow> {
+      for (const batch of batches) yield* JSON.parse(batch) as CellRow[];
+    },
+  }));
 }

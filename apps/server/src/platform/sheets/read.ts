@@ -1,8 +1,8 @@
 import { MAX_SHEET_ROWS, type SheetError } from '@loyalty/contract/sheets';
-import { type CellRow, FAULTS, MAX_ROWS_BEFORE_DATA, readCells } from './cells';
+import { type CellRow, type CellRows, FAULTS, MAX_ROWS_BEFORE_DATA, readCells } from './cells';
 import { unguarded } from './csv';
 import { rowError, sheetRefusal, type Wording } from './errors';
-import { forEachInSlices } from './slices';
+import { batchesOf, forEachInSlices } from './slices';
 
 /** A column answers to its own name and to these headings. The first is its Japanese one. */
 export type Columns<Name extends string> = Record<Name, { headings: readonly string[]; required?: true }>;
@@ -16,7 +16,9 @@ export interface SheetRow<Name extends string> {
 
 export interface Sheet<Name extends string> {
   headingRow: number;
-  rows: SheetRow<Name>[];
+  /** The columns that the file has. */
+  columns: Name[];
+  rows: Iterable<SheetRow<Name>>;
   ignoredColumns: string[];
   /** Rows that could not be split into their columns. They are not in `rows`; add your own errors here. */
   errors: SheetError[];
@@ -27,7 +29,9 @@ interface Table<Name extends string> {
   heading: CellRow;
   /** The column under each of the heading's cells. */
   names: (Name | undefined)[];
-  body: CellRow[];
+  rows: CellRows;
+  /** How many of them come after the heading. */
+  bodyCount: number;
 }
 
 const MAX_HEADING_LENGTH = 100;
@@ -42,16 +46,16 @@ const headingKey = (heading: string): string =>
 const countNamed = ({ names }: Table<string>): number => new Set(names.filter(Boolean)).size;
 
 /** The heading is the early row that names the most columns, so titles above it do no harm. */
-function findTable<Name extends string>(rows: CellRow[], byKey: Map<string, Name>): Table<Name> | undefined {
-  const [best] = rows
-    .slice(0, MAX_ROWS_BEFORE_DATA)
-    .map((heading) => ({
+function findTable<Name extends string>(rows: CellRows, byKey: Map<string, Name>): Table<Name> | undefined {
+  const [early = []] = batchesOf(rows, MAX_ROWS_BEFORE_DATA);
+  return early
+    .map((heading, index) => ({
       heading,
       names: heading.cells.map((cell) => byKey.get(headingKey(cell))),
-      body: [],
+      rows,
+      bodyCount: rows.count - index - 1,
     }))
-    .sort((a, b) => countNamed(b) - countNamed(a));
-  return best && { ...best, body: rows.slice(rows.indexOf(best.heading) + 1) };
+    .sort((a, b) => countNamed(b) - countNamed(a))[0];
 }
 
 export const missingColumn = <Name extends string>(columns: Columns<Name>, name: Name): Wording => ({
@@ -59,7 +63,7 @@ export const missingColumn = <Name extends string>(columns: Columns<Name>, name:
   ja: `「${columns[name].headings[0]}」（${name}）の列がありません。`,
 });
 
-function chooseTable<Name extends string>(sheets: CellRow[][], columns: Columns<Name>): Table<Name> {
+function chooseTable<Name extends string>(sheets: CellRows[], columns: Columns<Name>): Table<Name> {
   const names = Object.keys(columns) as Name[];
   const byKey = new Map(
     names.flatMap((name) =>
@@ -76,12 +80,12 @@ function chooseTable<Name extends string>(sheets: CellRow[][], columns: Columns<
     const ja = `見出しの行が見つかりません。「${expected.map((name) => columns[name].headings[0]).join('」「')}」などの見出しがあるCSVまたはxlsxファイルを選んでください。`;
     throw sheetRefusal([rowError(null, { en, ja })]);
   }
-  if (rival?.body.length && countNamed(rival) === countNamed(table)) {
+  if (rival?.bodyCount && countNamed(rival) === countNamed(table)) {
     const en = 'More than one sheet in the workbook has these headings. Import one sheet at a time.';
     const ja = '同じ見出しのシートが複数あります。シートを1枚ずつ取り込んでください。';
     throw sheetRefusal([rowError(null, { en, ja })]);
   }
-  if (table.body.length > MAX_SHEET_ROWS) throw sheetRefusal([rowError(null, FAULTS.tooManyRows)]);
+  if (table.bodyCount > MAX_SHEET_ROWS) throw sheetRefusal([rowError(null, FAULTS.tooManyRows)]);
   return table;
 }
 
@@ -94,15 +98,32 @@ const TOO_MANY_CELLS: Wording = {
   ja: '見出しより多くのセルがあります。カンマを含む文字列は引用符（"）で囲んでください。',
 };
 
+const isTooWide = ({ row, cells }: CellRow, heading: CellRow): boolean =>
+  row > heading.row && cells.length > heading.width;
+
+function* dataRows<Name extends string>({ heading, names, rows }: Table<Name>): Generator<SheetRow<Name>> {
+  for (const line of rows) {
+    const { row, cells: texts } = line;
+    const repeatsHeading =
+      texts.length === names.length && texts.every((text, index) => text === heading.cells[index]);
+    if (row <= heading.row || repeatsHeading || isTooWide(line, heading)) continue;
+    const cells: SheetRow<Name>['cells'] = {};
+    names.forEach((name, index) => name && (cells[name] = unguarded(texts[index] ?? '')));
+    if (Object.values(cells).some(Boolean)) yield { row, cells };
+  }
+}
+
 /** Reads a CSV or xlsx file by its headings. A fault of the file or its headings is thrown as the 422. */
 export async function readSheet<Name extends string>(
   bytes: Uint8Array,
   columns: Columns<Name>,
 ): Promise<Sheet<Name>> {
-  const { heading, names, body } = chooseTable(await readCells(bytes), columns);
+  const table = chooseTable(await readCells(bytes), columns);
+  const { heading, names } = table;
   const sheet: Sheet<Name> = {
     headingRow: heading.row,
-    rows: [],
+    columns: names.filter((name) => name !== undefined),
+    rows: { [Symbol.iterator]: () => dataRows(table) },
     ignoredColumns: heading.cells.filter((cell, index) => cell && !names[index]),
     errors: [],
     errorAt: (row, column, wording) => ({
@@ -122,13 +143,8 @@ export async function readSheet<Name extends string>(
   });
   if (headingErrors.length > 0) throw sheetRefusal(headingErrors, { ignoredColumns: sheet.ignoredColumns });
 
-  await forEachInSlices(body, ({ row, cells: texts }) => {
-    const cells: SheetRow<Name>['cells'] = {};
-    names.forEach((name, index) => name && (cells[name] = unguarded(texts[index] ?? '')));
-    const repeatsHeading =
-      texts.length === names.length && texts.every((text, index) => text === heading.cells[index]);
-    if (texts.length > heading.width) sheet.errors.push(rowError(row, TOO_MANY_CELLS));
-    else if (!repeatsHeading && Object.values(cells).some(Boolean)) sheet.rows.push({ row, cells });
+  await forEachInSlices(table.rows, (line) => {
+    if (isTooWide(line, heading)) sheet.errors.push(rowError(line.row, TOO_MANY_CELLS));
   });
   return sheet;
 }

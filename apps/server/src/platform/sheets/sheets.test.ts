@@ -10,7 +10,10 @@ const COLUMNS = {
   code: { headings: ['店舗コード'], required: true },
   name: { headings: ['店名', '店舗名'] },
 };
-const read = (file) => readSheet(typeof file === 'string' ? Buffer.from(file) : file, COLUMNS);
+async function read(file) {
+  const sheet = await readSheet(typeof file === 'string' ? Buffer.from(file) : file, COLUMNS);
+  return { ...sheet, rows: [...sheet.rows] };
+}
 const errorsOf = (file) =>
   read(file).then(
     ({ errors }) => errors,
