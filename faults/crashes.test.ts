@@ -7,7 +7,7 @@ import { audit } from '../apps/server/src/operations/audit';
 import { atOnce, send, type Sent } from '../apps/server/test/client';
 import { becomeRegular, HOLDINGS_SQL, openForBusiness } from '../apps/server/test/regular';
 import { seededDice } from '../apps/server/test/seeded';
-import { install, type Installation, type Running } from '../bench/support/product';
+import { install, type Installation, type Running } from '../scripts/lib/installation';
 import { startPostgres } from '../scripts/lib/postgres';
 
 const ROUNDS = Number(process.env.ROUNDS ?? 4);

@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { xlsxOf } from '../apps/server/src/platform/sheets/xlsx.test-helper';
 import { send } from '../apps/server/test/client';
-import { install } from '../bench/support/product';
+import { install } from '../scripts/lib/installation';
 
 // Caps, far above what a refusal takes and far below what accepting any of these would.
 const CAP_MB = 600;

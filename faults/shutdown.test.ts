@@ -3,7 +3,7 @@ import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { getHealth } from '@loyalty/contract/chain';
 import { expect, onTestFinished, test } from 'vitest';
-import { install } from '../bench/support/product';
+import { install } from '../scripts/lib/installation';
 
 test('SIGTERM finishes a call in flight on a kept-alive connection, and a second process is refused till then', async () => {
   const installation = await install(null);

@@ -11,8 +11,8 @@ import { openContext, type Context } from '../../apps/server/src/platform/contex
 import { readSettings } from '../../apps/server/src/platform/settings';
 import { send, type Sent } from '../../apps/server/test/client';
 import { embeddedDatabase, postgresDatabase, scratchFolder } from '../../apps/server/test/databases';
-import { freePort } from '../../scripts/lib/postgres';
-import { ROOT } from '../../scripts/lib/run';
+import { freePort } from './postgres';
+import { ROOT } from './run';
 
 const exec = promisify(execFile);
 const OFFICE = { email: 'office@example.com', password: 'office-password' };
