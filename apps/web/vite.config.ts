@@ -32,10 +32,31 @@ const pagesByPath: Plugin = {
     }),
 };
 
+/** Each HTML entry names only its script. This is the document around it. */
+const sharedDocument: Plugin = {
+  name: 'shared-document',
+  transformIndexHtml: {
+    order: 'pre',
+    handler: (script) => `<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="robots" content="noindex" />
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <div id="root"></div>
+    ${script}
+  </body>
+</html>`,
+  },
+};
+
 export default defineConfig({
   root: here('.'),
   base: '/pages/',
-  plugins: [bookingOnPreact, pagesByPath, react()],
+  plugins: [bookingOnPreact, pagesByPath, sharedDocument, react()],
   server: { proxy: { '/api': `http://127.0.0.1:${process.env.PORT ?? 3000}` } },
   resolve: { alias: { '@': here('src') } },
   css: { postcss: { plugins: [tailwind(here('tailwind.config.ts'))] } },
