@@ -82,7 +82,10 @@ test('a branch sees and downloads only its own redemptions, and head office sees
   const lines = readFileSync(await download.path(), 'utf8')
     .trim()
     .split('\r\n');
-  expect(lines.slice(1)).toEqual([expect.stringContaining(voucher.confirmationNumber)]);
+  expect(lines).toEqual([
+    'Business day,Used at (JST),Branch code,Branch,Confirmation no.,Voucher,Source,Face value (yen)',
+    expect.stringContaining(`${voucher.confirmationNumber},${voucher.title},Welcome,500`),
+  ]);
   await rowOf(page, '横浜店').click();
   await sees(page, voucher.confirmationNumber);
   await expectAccessible(page);

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@loyalty/rules/format';
 import { VOUCHER_SOURCES } from '@loyalty/rules/voucher';
 import { z } from 'zod';
 import { defineCall } from '../call';
@@ -68,6 +69,6 @@ export const exportRedemptions = defineCall({
   path: '/office/redemptions.csv',
   access: 'staff',
   summary: 'One heading row and then a row for each redemption, oldest first, with no totals',
-  query: selection,
+  query: selection.safeExtend({ language: z.enum(LANGUAGES).default('ja').describe('Of the headings') }),
   download: 'text/csv; charset=utf-8',
 });

@@ -48,7 +48,7 @@ export const redemptions: Feature = {
     api.on(exportRedemptions, async ({ staff, query, reply }) => {
       const selection = inScope(staff, query);
       nameDownload(reply, `redemptions-${query.from}-${query.to}.csv`);
-      return redemptionSheet(context, selection);
+      return redemptionSheet(context, selection, query.language);
     });
     api.on(getReport, ({ query, now }) => readReport(context, query, now));
   },

@@ -77,7 +77,7 @@ function Redemptions(): ReactNode {
       actions={
         <DownloadButton
           call={exportRedemptions}
-          input={input}
+          input={{ query: { ...input.query, language: format.language } }}
           fileName={`redemptions-${period.from}-${period.to}.csv`}
         >
           {t('csv')}
