@@ -43,6 +43,7 @@ export const REFUSALS = {
   // Reservations
   SLOT_UNAVAILABLE: [409, 'That time cannot be booked.'],
   ALREADY_BOOKED: [409, 'That phone number already has a booking at this branch that day.'],
+  TOO_MANY_BOOKED: [409, 'This network address holds all the seats that it may that day. Call the branch.'],
   RESERVATION_SETTLED: [409, 'The booking can no longer be changed.'],
 
   // News

@@ -97,7 +97,7 @@ export const createReservation = defineCall({
     manageUrl: z.string().describe('The page that shows and cancels it'),
     manageToken: z.string(),
   }),
-  refusals: ['SLOT_UNAVAILABLE', 'ALREADY_BOOKED', 'NOT_FOUND'],
+  refusals: ['SLOT_UNAVAILABLE', 'ALREADY_BOOKED', 'TOO_MANY_BOOKED', 'NOT_FOUND'],
   keyed: true,
 });
 

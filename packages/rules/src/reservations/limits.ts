@@ -7,6 +7,8 @@ export const LAST_SLOT_BEFORE_CLOSING_MS = HOUR_MS;
 
 /** Larger parties are asked to call. */
 export const MAX_ONLINE_PARTY = 10;
+/** At one branch on one day. Phone numbers are not verified, so they cannot bound what one person takes. */
+export const MAX_GUESTS_PER_ADDRESS = 2 * MAX_ONLINE_PARTY;
 /** How long after the visit a diner's name and contact details are erased. */
 export const CONTACT_KEPT_DAYS = 30;
 

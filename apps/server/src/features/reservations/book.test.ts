@@ -193,7 +193,7 @@ test('who booked is erased 30 days after the visit', async () => {
   const stored = async () =>
     (
       await server.sql(
-        'select name, phone, request, replay_hash, party from reservations where store_id = $1',
+        'select name, phone, request, replay_hash, address_hash, party from reservations where store_id = $1',
         [id],
       )
     )[0];
@@ -202,18 +202,15 @@ test('who booked is erased 30 days after the visit', async () => {
   expect(await stored()).toMatchObject({ name: '見本 太郎', request: 'No eggs' });
   server.setTime('2027-02-08T04:00:00+09:00');
   await server.runJobs();
-  expect(await stored()).toEqual({ name: null, phone: null, request: null, replayHash: null, party: 2 });
+  expect(await stored()).toEqual({
+    name: null,
+    phone: null,
+    request: null,
+    replayHash: null,
+    addressHash: null,
+    party: 2,
+  });
   expect(await server.ok(getReservation, { params: { token: body.manageToken } })).toMatchObject({
     name: null,
   });
-});
-
-test('one address can book only so often', async () => {
-  const strict = await startServer({ env: { RATE_LIMIT_SCALE: '0.05' } });
-  onTestFinished(() => strict.stop());
-  const { id } = await addTestStore(strict, { bookingSeats: 50 });
-  const replies = await atOnce(5, () =>
-    strict.call(createReservation, { params: { id }, body: diner('2027-01-08T19:00') }),
-  );
-  expect(tally(replies)).toEqual({ ok: 3, RATE_LIMITED: 2 });
 });

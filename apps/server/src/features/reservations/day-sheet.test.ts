@@ -172,6 +172,30 @@ test('turning booking off, or closing down, strands the coming bookings and not 
   expect(await stranded(id)).toEqual([['Coming', 'closedDown']]);
 });
 
+test("the chain's list follows each change at once: another process's, and an undone no-show too", async () => {
+  const [first, second] = [await branch(), await branch()];
+  await book(first.id, `${FRIDAY}T19:00`, { name: 'Coming' });
+  const absent = await book(second.id, `${FRIDAY}T23:00`, { name: 'Absent' });
+  await mark(absent.id, 'noShow');
+  const names = async () =>
+    (await server.ok(listStranded, { token })).items
+      .filter(({ storeId }) => storeId === first.id || storeId === second.id)
+      .map(({ name }) => name);
+
+  await server.ok(setSpecialDate, {
+    token,
+    params: { id: second.id, date: FRIDAY },
+    body: { hours: '17:00-22:00' },
+  });
+  expect(await names()).toEqual([]);
+  await mark(absent.id, 'booked');
+  expect(await names()).toEqual(['Absent']);
+
+  await server.sql('update stores set booking_seats = 1 where id = $1', [first.id]);
+  await server.sql('update installation set revision = revision + 1');
+  expect(await names()).toEqual(['Coming', 'Absent']);
+});
+
 test('a branch that keeps its day sheet open stays signed in for days', async () => {
   const { id } = await branch();
   let { token: current } = await branchSignIn(server, id);

@@ -14,7 +14,7 @@ export const eraseDiners: Job = {
       .limit(JOB_BATCH);
     const { numUpdatedRows } = await db
       .updateTable('reservations')
-      .set({ name: null, phone: null, request: null, replayHash: null })
+      .set({ name: null, phone: null, request: null, replayHash: null, addressHash: null })
       .where('id', 'in', due)
       .executeTakeFirstOrThrow();
     return Number(numUpdatedRows);

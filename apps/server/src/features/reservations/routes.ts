@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import {
   addPhoneBooking,
   getDaySheet,
@@ -42,13 +43,14 @@ function dinerRoutes(api: Api, context: Context): void {
   );
   api.on(
     createReservation,
-    async ({ params, body: { language, ...body }, key, now }) => {
+    async ({ params, body: { language, ...body }, key, now, request }) => {
       const { booking, store, isReplay } = await bookTable(context, {
         storeId: params.id,
         channel: 'online',
         body,
         key,
         now,
+        address: normalizeIP(request.ip),
       });
       const reservation = toReservation(booking, store, now);
       if (body.email && !isReplay) await mailConfirmation(context, body.email, reservation, language, now);
@@ -84,7 +86,7 @@ function staffRoutes(api: Api, context: Context): void {
     return {};
   });
   api.on(listStranded, ({ staff, query, now }) =>
-    listStrandedBookings(db, branchInScope(staff, query.storeId), now),
+    listStrandedBookings(context, branchInScope(staff, query.storeId), now),
   );
 }
 

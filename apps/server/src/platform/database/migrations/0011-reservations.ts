@@ -14,6 +14,8 @@ create table reservations (
   phone text,
   request text,
   replay_hash text unique,
+  -- Of the network address that booked online, with the branch and the date.
+  address_hash text,
   created_at timestamptz not null
 );
 create index reservations_by_store on reservations (store_id, starts_at);

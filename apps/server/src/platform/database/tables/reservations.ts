@@ -17,6 +17,7 @@ export interface ReservationTables {
     phone: string | null;
     request: string | null;
     replayHash: string | null;
+    addressHash: string | null;
     createdAt: string;
   };
   bookingStops: { storeId: string; date: string };
