@@ -4,7 +4,10 @@ import { defineText, type Wording } from '@/lib/i18n';
 
 const wording = {
   INVALID_INPUT: { ja: '入力内容を確認してください。', en: 'Check what you entered.' },
-  UNAUTHORIZED: { ja: 'もう一度ログインしてください。', en: 'Sign in again.' },
+  UNAUTHORIZED: {
+    ja: 'ログインの有効期限が切れていたため、完了していません。',
+    en: 'That did not go through, because your sign-in had ended.',
+  },
   FORBIDDEN: { ja: 'このアカウントでは操作できません。', en: 'This sign-in may not do that.' },
   NOT_FOUND: { ja: '見つかりませんでした。', en: 'That could not be found.' },
   TOO_LARGE: { ja: 'データが大きすぎます。', en: 'That is too large.' },
@@ -45,8 +48,17 @@ const wording = {
   },
   IMAGE_TOO_LARGE: { ja: '画像の画素数が多すぎます。', en: 'The picture has too many pixels.' },
   IMAGE_GONE: { ja: '画像をもう一度選択してください。', en: 'Choose the picture again.' },
+  NOT_RECOGNIZED: {
+    ja: 'この番号のレシートは届いていません。',
+    en: 'No receipt with that code has arrived.',
+  },
+  ALREADY_USED: { ja: 'すでに会員が読み取ったレシートです。', en: 'A member has already scanned it.' },
   SLOT_UNAVAILABLE: { ja: 'この時間はご予約いただけません。', en: 'That time cannot be booked.' },
   RESERVATION_SETTLED: { ja: 'このご予約は変更できません。', en: 'This booking can no longer be changed.' },
+  TOO_MANY_BOOKED: {
+    ja: '同じ回線からこの日のご予約が続いています。恐れ入りますが、店舗へお電話ください。',
+    en: 'Many seats have been booked for that day from this network. Please call the branch.',
+  },
   ALREADY_BOOKED: {
     ja: 'この電話番号で、同じ日のご予約がすでにあります。',
     en: 'This number already has a booking here that day.',

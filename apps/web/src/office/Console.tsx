@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { Router } from 'wouter';
 import { useCall } from '@/api/hooks';
 import { Loaded } from '@/ui/Loaded';
-import { OfficeUserContext, useIsSignedIn } from './session';
+import { OfficeUserContext, useSession } from './session';
 import { Shell } from './Shell';
-import { SignIn } from './SignIn';
+import { SignIn, SignInAgain } from './SignIn';
 
-function SignedIn(): ReactNode {
+function SignedIn({ hasToken }: { hasToken: boolean }): ReactNode {
   const user = useCall(getOfficeUser, {});
+  if (!user.data && !hasToken) return <SignIn />;
   if (!user.data) {
     return (
       <main className="mx-auto max-w-md p-8">
@@ -21,10 +22,12 @@ function SignedIn(): ReactNode {
       <Router base="/office">
         <Shell />
       </Router>
+      {!hasToken && <SignInAgain />}
     </OfficeUserContext>
   );
 }
 
 export function Console(): ReactNode {
-  return useIsSignedIn() ? <SignedIn /> : <SignIn />;
+  const { userId, hasToken } = useSession();
+  return userId ? <SignedIn key={userId} hasToken={hasToken} /> : <SignIn />;
 }

@@ -6,7 +6,7 @@ import { useOfficeText } from '@/locales/office';
 import { Button } from '@/ui/Button';
 import { LanguageSwitch } from '@/ui/LanguageSwitch';
 import { type ConsolePage, MENU_GROUPS } from './consolePage';
-import { replaceToken, useOfficeUser } from './session';
+import { signOut, useOfficeUser } from './session';
 
 export function SideMenu({ pages, onChoose }: { pages: ConsolePage[]; onChoose?: () => void }): ReactNode {
   const t = useOfficeText();
@@ -43,7 +43,7 @@ export function SideMenu({ pages, onChoose }: { pages: ConsolePage[]; onChoose?:
         <p className="mb-1 px-3 text-xs text-quiet">{user.email}</p>
         <div className="flex flex-wrap justify-between px-1 *:!px-2">
           <LanguageSwitch />
-          <Button variant="plain" icon={LogOut} onClick={() => replaceToken(null)}>
+          <Button variant="plain" icon={LogOut} onClick={signOut}>
             {t('signOut')}
           </Button>
         </div>

@@ -11,15 +11,23 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. The browser's own dialog holds the focus and gives it back. */
-export function Dialog({ title, onClose, wide, children }: DialogProps): ReactNode {
+/**
+ * Open for as long as it is rendered. The browser's own dialog holds the focus and gives it back.
+ * Without `onClose` it cannot be dismissed, and hides the page.
+ */
+export function Dialog({
+  title,
+  onClose,
+  wide,
+  children,
+}: Omit<DialogProps, 'onClose'> & Partial<DialogProps>): ReactNode {
   const t = useCommonText();
   const titleId = useId();
   const ref = useRef<HTMLDialogElement>(null);
   useLayoutEffect(() => {
     const dialog = ref.current;
     dialog?.showModal();
-    dialog?.querySelector<HTMLElement>('input, select, textarea')?.focus();
+    dialog?.querySelector<HTMLElement>('input:not([readonly]), select, textarea')?.focus();
     return () => dialog?.close();
   }, []);
 
@@ -31,26 +39,28 @@ export function Dialog({ title, onClose, wide, children }: DialogProps): ReactNo
         // A file picker inside the dialog, or a dialog above it, sends a `cancel` of its own.
         if (event.target !== event.currentTarget) return;
         event.preventDefault();
-        onClose();
+        onClose?.();
       }}
       // A second Escape closes a dialog whatever the page says, so it is opened again.
       onClose={({ currentTarget }) =>
         currentTarget.isConnected && !currentTarget.open && currentTarget.showModal()
       }
-      className={`w-[calc(100%-1.5rem)] rounded-dialog bg-surface text-left text-strong backdrop:bg-shade/50 ${wide ? 'max-w-3xl' : 'max-w-md'}`}
+      className={`w-[calc(100%-1.5rem)] rounded-dialog bg-surface text-left text-strong ${onClose ? 'backdrop:bg-shade/50' : 'backdrop:bg-page'} ${wide ? 'max-w-3xl' : 'max-w-md'}`}
     >
       <div className="flex flex-col gap-3 p-5 pt-3">
-        <div className="flex items-center justify-between gap-2">
+        <div className="flex min-h-touch items-center justify-between gap-2">
           <h2 id={titleId} className="min-w-0 text-lg font-bold">
             {title}
           </h2>
-          <Button
-            variant="plain"
-            icon={X}
-            aria-label={t('close')}
-            className="-mr-3 shrink-0"
-            onClick={onClose}
-          />
+          {onClose && (
+            <Button
+              variant="plain"
+              icon={X}
+              aria-label={t('close')}
+              className="-mr-3 shrink-0"
+              onClick={onClose}
+            />
+          )}
         </div>
         {children}
       </div>

@@ -3,7 +3,7 @@ import { useCommonText } from '@/locales/common';
 
 // 16 px text, because iOS zooms the page into any smaller field.
 export const CONTROL_CLASS =
-  'block min-h-touch w-full min-w-0 rounded-field border bg-field px-3 py-2 text-base placeholder:text-quiet focus-visible:outline-offset-0 disabled:text-quiet aria-[invalid=true]:border-danger';
+  'block min-h-touch w-full min-w-0 rounded-field border bg-field px-3 py-2 text-base placeholder:text-quiet focus-visible:outline-offset-0 aria-[invalid=true]:border-danger';
 
 export interface FieldLook {
   label: string;

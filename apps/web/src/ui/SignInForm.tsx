@@ -12,6 +12,8 @@ type SignInCall = typeof signInMember | typeof signInOffice;
 
 interface Props<C extends SignInCall> {
   call: C;
+  /** Only this address may sign in. */
+  email?: string;
   submitLabel: string;
   onDone: (session: CallReply<C>) => void;
   /** Shown under the button. */
@@ -20,19 +22,27 @@ interface Props<C extends SignInCall> {
 
 export function SignInForm<C extends SignInCall>({
   call,
+  email = '',
   submitLabel,
   onDone,
   children,
 }: Props<C>): ReactNode {
   const t = useCommonText();
   const form: CallForm<{ email: string; password: string }> = useCallForm<SignInCall>(call, {
-    defaults: { email: '', password: '' },
+    defaults: { email, password: '' },
     refusalFields: { BAD_CREDENTIALS: 'password' },
     onDone: (session) => onDone(session as CallReply<C>),
   });
   return (
     <form noValidate onSubmit={form.submit} className="flex flex-col gap-1">
-      <TextField form={form} name="email" label={t('email')} type="email" autoComplete="username" />
+      <TextField
+        form={form}
+        name="email"
+        label={t('email')}
+        type="email"
+        autoComplete="username"
+        readOnly={Boolean(email)}
+      />
       <TextField
         form={form}
         name="password"

@@ -30,13 +30,13 @@ export function useBoundField<V extends FieldValues>(
 }
 
 type Props<V extends FieldValues> = BoundProps<V> &
-  Pick<ComponentProps<'input'>, 'type' | 'inputMode' | 'autoComplete' | 'placeholder' | 'disabled'> & {
+  Pick<ComponentProps<'input'>, 'type' | 'inputMode' | 'autoComplete' | 'readOnly'> & {
     /** Makes it a box of this many lines. */
     rows?: number;
   };
 
 export function TextField<V extends FieldValues>(props: Props<V>): ReactNode {
-  const { type, inputMode, autoComplete = 'off', placeholder, disabled, rows, optional } = props;
+  const { type, inputMode, autoComplete = 'off', readOnly, rows, optional } = props;
   const { field, look } = useBoundField(props);
   const Input = rows ? 'textarea' : 'input';
   return (
@@ -45,7 +45,7 @@ export function TextField<V extends FieldValues>(props: Props<V>): ReactNode {
         <Input
           {...control}
           {...field}
-          {...{ type, inputMode, autoComplete, placeholder, disabled, rows }}
+          {...{ type, inputMode, autoComplete, readOnly, rows }}
           value={field.value ?? ''}
           onChange={({ target }) => field.onChange(optional && !target.value ? null : target.value)}
         />
