@@ -4,6 +4,7 @@ import { listQuests } from '@loyalty/contract/quests';
 import { scanReceipt } from '@loyalty/contract/receipts';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
+import { addTestReceipt } from '../apps/server/test/receipts';
 import { addTestStore } from '../apps/server/test/stores';
 import { chooseFile, fill, press } from './support/console';
 import { expectAccessible, sees, useStage } from './support/stage';
@@ -75,17 +76,21 @@ it('creates a quest and ends it', async () => {
   expect((await server.ok(listQuests, member)).items).toEqual([]);
 });
 
-it('issues a till key that works until it is revoked', async () => {
+it("issues a branch's till key that works until it is revoked", async () => {
+  const { code } = await addTestStore(server, { name: '西口店' });
   const office = await openConsole('/tills');
   await press(office, 'Issue a key');
   await fill(office, 'Name', '新宿店');
+  await press(office, 'Issue');
+  await sees(office, 'Choose one');
+  await office.getByLabel('Reports for').selectOption({ label: `${code} 西口店` });
   await press(office, 'Issue');
   const token = await office.getByLabel('Key', { exact: true }).inputValue();
   const statusOfSending = async () =>
     (await server.call(sendReceipts, { token, body: { receipts: [] } })).status;
   await expectAccessible(office);
   await press(office, 'Done');
-  await seesInRow(office, '新宿店', 'Active');
+  await seesInRow(office, /新宿店.*西口店/, 'Active');
   expect(await statusOfSending()).toBe(200);
 
   await press(office, 'Revoke');
@@ -107,4 +112,19 @@ it('refuses a rounded receipt sheet, and imports the real one', async () => {
   await sees(office, 'The file was imported.');
   const { token } = await server.member();
   expect((await server.ok(scanReceipt, { token, body: { code: '9007199254740993' } })).skewers).toBe(6);
+});
+
+it('voids a receipt, unless it has been scanned', async () => {
+  const [scanned, refunded] = [await addTestReceipt(server), await addTestReceipt(server)];
+  const { token } = await server.member();
+  await server.ok(scanReceipt, { token, body: { code: scanned } });
+  const office = await openConsole('/tills');
+  await press(office, 'Void a receipt');
+  await fill(office, 'Receipt code', scanned);
+  await press(office, 'Void');
+  await sees(office, 'A member has already scanned it.');
+  await fill(office, 'Receipt code', refunded);
+  await press(office, 'Void');
+  await sees(office, 'The receipt is void');
+  expect((await server.call(scanReceipt, { token, body: { code: refunded } })).status).not.toBe(200);
 });

@@ -11,6 +11,12 @@ export const useTillsText = defineText('tills', {
   none: { ja: 'キーはまだありません', en: 'No keys yet' },
   name: { ja: 'キーの名前', en: 'Name' },
   nameHint: { ja: '例：新宿店のレジ', en: 'For example: Shinjuku till' },
+  branch: { ja: '送信できる店舗', en: 'Reports for' },
+  branchHint: {
+    ja: '「すべての店舗」は本部のシステム用です。',
+    en: 'Keep "All branches" for a central system.',
+  },
+  allBranches: { ja: 'すべての店舗', en: 'All branches' },
   issuedAt: { ja: '発行日時', en: 'Issued' },
   state: { ja: '状態', en: 'State' },
   active: { ja: '有効', en: 'Active' },
@@ -31,6 +37,15 @@ export const useTillsText = defineText('tills', {
     ja: 'このキーではレシートを送信できなくなり、元に戻せません。送信済みのレシートは引き続き使えます。',
     en: 'It stops working at once, for good. The receipts that it sent can still be scanned.',
   },
+  void: { ja: 'レシートの取り消し', en: 'Void a receipt' },
+  voidNow: { ja: '取り消す', en: 'Void' },
+  voidLead: {
+    ja: '返金や誤送信のレシートを、読み取れないようにします。元には戻せません。',
+    en: 'After a refund or a mistake, this stops the receipt from being scanned. It cannot be undone.',
+  },
+  voided: { ja: 'レシートを取り消しました', en: 'The receipt is void' },
+  receiptCode: { ja: 'レシート番号', en: 'Receipt code' },
+  sixteenDigits: { ja: '16桁の数字を入力してください', en: 'Enter its 16 digits' },
   import: { ja: 'レシートの取り込み', en: 'Import receipts' },
   importColumns: {
     ja: '必要な列：レシート番号（16桁）、店舗コード、本数、来店日時（例：2027/1/5 19:30、日本時間）。同じレシートを再度取り込んでも重複しません。',

@@ -1,7 +1,7 @@
 import { MAX_SKEWERS_PER_RECEIPT } from '@loyalty/rules/receipt';
 import { z } from 'zod';
 import { defineCall } from '../call';
-import { done, idParams, instant, line, pageOf, timestamp } from '../fields';
+import { done, id, idParams, instant, line, pageOf, timestamp } from '../fields';
 import { receiptCode } from '../receipts';
 import { importQuery, importReply, sheetUpload } from '../sheets';
 
@@ -10,6 +10,7 @@ const MAX_TILL_BATCH = 1000;
 export const tillKey = z.object({
   id: z.string(),
   name: z.string(),
+  storeName: z.string().nullable().describe('Null for a key that serves every branch'),
   createdAt: timestamp,
   revokedAt: timestamp.nullable(),
 });
@@ -28,8 +29,12 @@ export const addTillKey = defineCall({
   path: '/office/tills',
   access: 'office',
   summary: 'Issues a till key. This reply is the only time that it is shown',
-  body: z.object({ name: line(100).min(1) }),
+  body: z.object({
+    name: line(100).min(1),
+    storeId: id.nullish().describe('The one branch that it may report for; without it, all'),
+  }),
   reply: tillKey.extend({ key: z.string() }),
+  refusals: ['NOT_FOUND'],
 });
 
 export const revokeTillKey = defineCall({
@@ -58,6 +63,22 @@ export const sendReceipts = defineCall({
   body: z.object({ receipts: z.array(tillReceipt).max(MAX_TILL_BATCH) }),
   reply: importReply.pick({ created: true, unchanged: true }),
   refusals: ['RECEIPTS_REFUSED'],
+});
+
+export const voidTillReceipt = defineCall({
+  method: 'POST',
+  path: '/till/receipts/void',
+  access: 'till',
+  summary: 'Withdraws, for good, a receipt that nobody has scanned. A repeat changes nothing',
+  body: tillReceipt.pick({ code: true }),
+  reply: done,
+  refusals: ['NOT_RECOGNIZED', 'ALREADY_USED'],
+});
+
+export const voidReceipt = defineCall({
+  ...voidTillReceipt,
+  path: '/office/receipts/void',
+  access: 'office',
 });
 
 export const importReceipts = defineCall({

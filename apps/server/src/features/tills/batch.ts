@@ -8,6 +8,7 @@ export async function takeBatch(
   context: Context,
   receipts: TillReceipt[],
   now: number,
+  onlyStoreId: string | null = null,
 ): ReturnType<typeof saveReceipts> {
   const errors: { index: number; field: string; message: string }[] = [];
   const report: Report = (index, field, { en }) => errors.push({ index, field, message: en });
@@ -16,6 +17,7 @@ export async function takeBatch(
     receipts.map((receipt, place) => ({ ...receipt, place })),
     now,
     report,
+    onlyStoreId,
   );
   return context.db.transaction().execute(async (tx) => {
     const counts = await saveReceipts(tx, checked, report);

@@ -11,7 +11,7 @@ import { withoutLeadingZeros } from '../stores/import-plan';
 export type Reported = TillReceipt & { place: number };
 export type Report = (place: number, field: keyof TillReceipt, wording: Wording) => void;
 
-type Facts = Omit<Schema['receipts'], 'spent' | 'businessDay'>;
+type Facts = Omit<Schema['receipts'], 'spent' | 'voided' | 'businessDay'>;
 type Checked = Facts & { place: number };
 type Counts = { created: number; unchanged: number };
 
@@ -24,6 +24,7 @@ const OTHER_FACTS: Wording = {
   en: 'This code has already been given with another branch, skewer count or time.',
   ja: '同じレシート番号が、異なる店舗・本数・来店日時ですでに使われています。',
 };
+const OTHER_BRANCH: Wording = { en: 'This key is for another branch.', ja: 'このキーは別の店舗用です。' };
 const unknownStore = (code: string): Wording => ({
   en: `There is no branch with the code "${code}".`,
   ja: `店舗コード「${code}」の店舗は登録されていません。`,
@@ -48,12 +49,14 @@ export async function checkReceipts(
   receipts: Reported[],
   now: number,
   report: Report,
+  onlyStoreId: string | null = null,
 ): Promise<Checked[]> {
   const storeIds = await storeIdsByCode(context, now);
   const checked: Checked[] = [];
   await forEachInSlices(receipts, ({ place, code, store, skewers, visitedAt }) => {
     const storeId = storeIds.get(store.normalize('NFKC'));
     if (!storeId) report(place, 'store', unknownStore(store));
+    else if (onlyStoreId && storeId !== onlyStoreId) report(place, 'store', OTHER_BRANCH);
     else if (toMs(visitedAt) > now + MAX_AHEAD_MS) report(place, 'visitedAt', IN_THE_FUTURE);
     else checked.push({ place, code, storeId, skewers, visitedAt: toIso(visitedAt) });
   });

@@ -1,4 +1,12 @@
-import { addTillKey, listTillKeys, revokeTillKey, sendReceipts } from '@loyalty/contract/office/tills';
+import {
+  addTillKey,
+  listTillKeys,
+  revokeTillKey,
+  sendReceipts,
+  voidReceipt,
+  voidTillReceipt,
+} from '@loyalty/contract/office/tills';
+import { scanReceipt } from '@loyalty/contract/receipts';
 import { expect, it } from 'vitest';
 import { atOnce, tally } from '../../../test/client';
 import { newReceiptCode } from '../../../test/receipts';
@@ -101,4 +109,47 @@ it('lets one of ten tills have a code that all report at once with other facts',
     ok: 1,
     RECEIPTS_REFUSED: 9,
   });
+});
+
+it("lets a branch's key report and void for that branch alone", async () => {
+  const own = await addTestStore(server, { name: '横浜店' });
+  const till = await server.ok(addTillKey, { token, body: { name: 'POS', storeId: own.id } });
+  expect((await server.ok(listTillKeys, { token })).items).toContainEqual(
+    expect.objectContaining({ id: till.id, storeName: '横浜店' }),
+  );
+  const [here, elsewhere] = [receipt({ store: own.code }), receipt()];
+  expect((await send([here, elsewhere], till.key)).body.errors).toEqual([
+    { index: 1, field: 'store', message: 'This key is for another branch.' },
+  ]);
+  expect((await send([here], till.key)).body.created).toBe(1);
+  expect((await send([elsewhere])).body.created).toBe(1);
+
+  const voids = [here, elsewhere].map((body) => server.call(voidTillReceipt, { token: till.key, body }));
+  expect((await Promise.all(voids)).map(({ body }) => body.code)).toEqual([undefined, 'NOT_RECOGNIZED']);
+  const nowhere = { name: 'POS', storeId: crypto.randomUUID() };
+  expect((await server.call(addTillKey, { token, body: nowhere })).body.code).toBe('NOT_FOUND');
+});
+
+it('voids a receipt once, on record, and sending it again does not bring it back', async () => {
+  const [member, body] = [await server.member(), receipt()];
+  expect((await server.call(voidReceipt, { token, body })).body.code).toBe('NOT_RECOGNIZED');
+  await send([body]);
+  expect(tally(await atOnce(3, () => server.call(voidReceipt, { token, body })))).toEqual({ ok: 3 });
+  expect(await server.sql("select details from changes where action = 'receipt.void'")).toEqual([
+    { details: { receiptCode: body.code } },
+  ]);
+  expect((await send([body])).body).toEqual({ created: 0, unchanged: 1 });
+  expect((await server.call(scanReceipt, { token: member.token, body })).status).not.toBe(200);
+  expect(await server.sql('select from receipt_entries where receipt_code = $1', [body.code])).toEqual([]);
+});
+
+it('lets either the void or the scan succeed, never both', async () => {
+  const member = await server.member();
+  const [scanned, ...raced] = Array.from({ length: 20 }, () => receipt());
+  await send([scanned, ...raced]);
+  const scan = (body) => server.call(scanReceipt, { token: member.token, body });
+  const withdraw = (body) => server.call(voidTillReceipt, { token: key, body });
+  await scan(scanned);
+  expect((await withdraw(scanned)).body.code).toBe('ALREADY_USED');
+  for (const body of raced) expect(tally(await Promise.all([withdraw(body), scan(body)])).ok).toBe(1);
 });

@@ -1,16 +1,13 @@
 import type { OfficeUser } from '@loyalty/contract/office/session';
-import { listOfficeStores } from '@loyalty/contract/office/stores';
 import { addOfficeUser, removeOfficeUser, setOfficePassword } from '@loyalty/contract/office/users';
 import type { ReactNode } from 'react';
-import { useCall } from '@/api/hooks';
 import { useCallForm } from '@/lib/useCallForm';
 import { useCommonText } from '@/locales/common';
 import { useUsersText } from '@/locales/users';
-import { ErrorNotice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
 import { ConfirmCall } from '../components/ConfirmCall';
-import { SelectField } from '../components/fields';
 import { FormDialog } from '../components/FormDialog';
+import { BranchField } from '../stores/BranchField';
 
 interface Props {
   user: OfficeUser;
@@ -19,25 +16,16 @@ interface Props {
 
 export function AddUserDialog({ onClose }: Pick<Props, 'onClose'>): ReactNode {
   const t = useUsersText();
-  const stores = useCall(listOfficeStores, {});
   const form = useCallForm(addOfficeUser, {
     defaults: { email: '', password: '' },
     refusalFields: { EMAIL_TAKEN: 'email' },
     done: t('added'),
     onDone: onClose,
   });
-  const branches = (stores.data?.items ?? [])
-    .filter(({ closedDown }) => !closedDown)
-    .map(({ id, code, name }) => ({ value: id, label: `${code} ${name}` }));
   return (
     <FormDialog title={t('add')} form={form} onClose={onClose}>
       <TextField form={form} name="email" label={t('email')} type="email" />
-      <SelectField
-        form={form}
-        name="storeId"
-        label={t('access')}
-        options={[{ value: null, label: t('headOffice') }, ...branches]}
-      />
+      <BranchField form={form} name="storeId" label={t('access')} whole={t('headOffice')} />
       <TextField
         form={form}
         name="password"
@@ -46,7 +34,6 @@ export function AddUserDialog({ onClose }: Pick<Props, 'onClose'>): ReactNode {
         type="password"
         autoComplete="new-password"
       />
-      <ErrorNotice error={stores.error} />
     </FormDialog>
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
 import { ConfirmCall } from '../components/ConfirmCall';
 import { FormDialog } from '../components/FormDialog';
+import { BranchField } from '../stores/BranchField';
 
 function NewKey({ name, secret, onClose }: { name: string; secret: string; onClose: () => void }): ReactNode {
   const t = useTillsText();
@@ -49,11 +50,19 @@ function NewKey({ name, secret, onClose }: { name: string; secret: string; onClo
 export function IssueDialog({ onClose }: { onClose: () => void }): ReactNode {
   const t = useTillsText();
   const [issued, setIssued] = useState<{ name: string; key: string } | null>(null);
-  const form = useCallForm(addTillKey, { defaults: { name: '' }, onDone: setIssued });
+  // An empty id is refused, so a key for all branches is never issued unasked.
+  const form = useCallForm(addTillKey, { defaults: { name: '', storeId: '' }, onDone: setIssued });
   if (issued) return <NewKey name={issued.name} secret={issued.key} onClose={onClose} />;
   return (
     <FormDialog title={t('issue')} submitLabel={t('issueNow')} form={form} onClose={onClose}>
       <TextField form={form} name="name" label={t('name')} hint={t('nameHint')} />
+      <BranchField
+        form={form}
+        name="storeId"
+        label={t('branch')}
+        hint={t('branchHint')}
+        whole={t('allBranches')}
+      />
     </FormDialog>
   );
 }

@@ -1,5 +1,5 @@
 import { importReceipts, listTillKeys, type TillKey } from '@loyalty/contract/office/tills';
-import { Plus, ScanBarcode, Upload } from 'lucide-react';
+import { Ban, Plus, ScanBarcode, Upload } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Link, Route, Switch } from 'wouter';
 import { useCall } from '@/api/hooks';
@@ -14,15 +14,20 @@ import { SheetImport } from '../components/SheetImport';
 import type { Column } from '../components/Table';
 import type { ConsolePage } from '../consolePage';
 import { IssueDialog, RevokeDialog } from './KeyDialogs';
+import { VoidDialog } from './VoidDialog';
 
 function TillKeys(): ReactNode {
   const t = useTillsText();
   const format = useFormat();
   const query = useCall(listTillKeys, {});
-  const [isIssuing, setIssuing] = useState(false);
-  const [revoking, setRevoking] = useState<TillKey | null>(null);
+  const [dialog, setDialog] = useState<ReactNode>(null);
+  const close = (): void => setDialog(null);
   const columns: Column<TillKey>[] = [
     { heading: t('name'), cell: ({ name }) => <span className="font-medium">{name}</span> },
+    {
+      heading: t('branch'),
+      cell: ({ storeName }) => storeName ?? <Badge tone="purple">{t('allBranches')}</Badge>,
+    },
     { heading: t('issuedAt'), cell: ({ createdAt }) => format.dateTime(createdAt) },
     {
       heading: t('state'),
@@ -35,7 +40,7 @@ function TillKeys(): ReactNode {
       kind: 'actions',
       cell: (till) =>
         !till.revokedAt && (
-          <Button variant="plain" onClick={() => setRevoking(till)}>
+          <Button variant="plain" onClick={() => setDialog(<RevokeDialog till={till} onClose={close} />)}>
             {t('revoke')}
           </Button>
         ),
@@ -47,11 +52,14 @@ function TillKeys(): ReactNode {
       lead={t('lead')}
       actions={
         <>
+          <Button variant="outline" icon={Ban} onClick={() => setDialog(<VoidDialog onClose={close} />)}>
+            {t('void')}
+          </Button>
           <Link href="/tills/import" className={buttonClass('outline')}>
             <Upload size={18} />
             {t('import')}
           </Link>
-          <Button icon={Plus} onClick={() => setIssuing(true)}>
+          <Button icon={Plus} onClick={() => setDialog(<IssueDialog onClose={close} />)}>
             {t('issue')}
           </Button>
         </>
@@ -68,8 +76,7 @@ function TillKeys(): ReactNode {
           />
         )}
       </Loaded>
-      {isIssuing && <IssueDialog onClose={() => setIssuing(false)} />}
-      {revoking && <RevokeDialog till={revoking} onClose={() => setRevoking(null)} />}
+      {dialog}
     </Page>
   );
 }

@@ -23,6 +23,7 @@ create table till_keys (
   id uuid primary key,
   name text not null,
   key_hash text not null unique,
+  store_id uuid references stores,
   created_at timestamptz not null,
   revoked_at timestamptz
 );

@@ -6,7 +6,9 @@ create table receipts (
   skewers int not null check (skewers >= 0),
   visited_at timestamptz not null,
   business_day date not null,
-  spent boolean not null default false
+  spent boolean not null default false,
+  -- Spent by nobody. The row stays, so that sending the receipt again does not bring it back.
+  voided boolean not null default false check (spent or not voided)
 ) with (fillfactor = 90);
 
 -- A member's scans. The receipt's facts are copied, so that a quest is counted from one index range.

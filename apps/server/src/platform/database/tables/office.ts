@@ -18,5 +18,12 @@ export interface OfficeTables {
     memberId: string | null;
     note: string | null;
   };
-  tillKeys: { id: string; name: string; keyHash: string; createdAt: string; revokedAt: string | null };
+  tillKeys: {
+    id: string;
+    name: string;
+    keyHash: string;
+    storeId: string | null;
+    createdAt: string;
+    revokedAt: string | null;
+  };
 }

@@ -8,6 +8,6 @@ interface Visit {
 }
 
 export interface ReceiptTables {
-  receipts: Visit & { code: string; spent: Generated<boolean> };
+  receipts: Visit & { code: string; spent: Generated<boolean>; voided: Generated<boolean> };
   receiptEntries: Visit & { id: string; ownerId: string; receiptCode: string; scannedAt: string };
 }
