@@ -28,6 +28,6 @@ function SignedIn({ hasToken }: { hasToken: boolean }): ReactNode {
 }
 
 export function Console(): ReactNode {
-  const { userId, hasToken } = useSession();
-  return userId ? <SignedIn key={userId} hasToken={hasToken} /> : <SignIn />;
+  const { userId, token } = useSession();
+  return userId ? <SignedIn key={userId} hasToken={token !== null} /> : <SignIn />;
 }

@@ -5,48 +5,45 @@ import { signCallsWith } from '@/api/client';
 import { queryClient, reloadAll } from '@/api/hooks';
 
 // Kept across restarts, since a branch's tablet stays on the day sheet all week.
-const TOKEN_KEY = 'office-token';
-// It outlasts the token, so that the same person can sign in again and carry on.
-const USER_KEY = 'office-user';
+const STORAGE_KEY = 'office-session';
 
-const token = (): string | null => localStorage.getItem(TOKEN_KEY);
-const userId = (): string | null => localStorage.getItem(USER_KEY);
+/** The user outlasts the token, so that the same person can sign in again and carry on. */
+interface Session {
+  userId: string | null;
+  token: string | null;
+}
+const SIGNED_OUT: Session = { userId: null, token: null };
 
-function keep(entries: Record<string, string | null>): void {
-  for (const [key, value] of Object.entries(entries)) {
-    if (value) localStorage.setItem(key, value);
-    else localStorage.removeItem(key);
-  }
+const read = (): Session => JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null') ?? SIGNED_OUT;
+
+function keep(next: Session): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(next));
   // The browser tells only the other tabs.
   dispatchEvent(new StorageEvent('storage'));
 }
 
-export const startSession = (session: CallReply<typeof signInOffice>): void =>
-  keep({ [USER_KEY]: session.user.id, [TOKEN_KEY]: session.token });
+export const startSession = ({ user, token }: CallReply<typeof signInOffice>): void =>
+  keep({ userId: user.id, token });
 
-export const signOut = (): void => keep({ [USER_KEY]: null, [TOKEN_KEY]: null });
+export const signOut = (): void => keep(SIGNED_OUT);
 
-signCallsWith({ token, replaceToken: (next) => keep({ [TOKEN_KEY]: next }) });
+signCallsWith({ token: () => read().token, replaceToken: (token) => keep({ ...read(), token }) });
 
-const read = (): { userId: string | null; hasToken: boolean } => ({
-  userId: userId(),
-  hasToken: token() !== null,
-});
-let session = read();
+let shown = read();
 
 function onSessionChange(notify: () => void): () => void {
   function changed(): void {
-    const before = session;
-    session = read();
-    if (session.userId !== before.userId) queryClient.clear();
-    else if (session.hasToken && !before.hasToken) void reloadAll();
+    const before = shown;
+    shown = read();
+    if (shown.userId !== before.userId) queryClient.clear();
+    else if (shown.token && !before.token) void reloadAll();
     notify();
   }
   addEventListener('storage', changed);
   return () => removeEventListener('storage', changed);
 }
 
-export const useSession = (): typeof session => useSyncExternalStore(onSessionChange, () => session);
+export const useSession = (): Session => useSyncExternalStore(onSessionChange, () => shown);
 
 export const OfficeUserContext = createContext<OfficeUser | null>(null);
 
