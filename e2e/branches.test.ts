@@ -95,6 +95,7 @@ it('closes the chosen branches for New Year, and takes that back', async () => {
   const office = await openConsole('/special-dates');
   await press(office, 'Set special hours');
   await office.getByLabel('First date').fill('2027-12-31');
+  await expect.poll(() => office.getByLabel('Last date').inputValue()).toBe('2027-12-31');
   await office.getByLabel('Last date').fill('2028-01-02');
   await office.getByLabel('Hours', { exact: true }).fill('休業');
   await office.getByLabel('001 髙田馬場店').check();

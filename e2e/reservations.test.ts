@@ -128,6 +128,9 @@ test('staff add a phone booking, mark it, stop online booking, and are told whom
   await button(sheet, 'Arrived').click();
   await button(sheet, 'Undo').waitFor();
   expect(await bookings(id)).toEqual([{ name: 'Suzuki', state: 'arrived' }]);
+  await button(sheet, 'Still to come · 0').click();
+  await sees(sheet, 'Nobody is still to come');
+  await button(sheet, 'All · 1').click();
   await button(sheet, 'Undo').click();
 
   await button(sheet, 'Stop online booking').click();

@@ -94,6 +94,13 @@ test('a branch sees and downloads only its own redemptions, and head office sees
   const report = await openConsole('/report');
   await sees(report, `Redeemed in the period ¥${(count * 500).toLocaleString('en')} · ${count} vouchers`);
   await expectAccessible(report);
+  await button(report, 'Last month').click();
+  await sees(report, 'Redeemed in the period ¥0');
+  const dates = report.locator('input[type=date]');
+  expect([await dates.first().inputValue(), await dates.last().inputValue()]).toEqual([
+    '2026-12-01',
+    '2026-12-31',
+  ]);
 });
 
 test('head office adds a prize, cannot empty a tier, and pauses the draw', async () => {

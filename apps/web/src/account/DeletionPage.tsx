@@ -20,7 +20,7 @@ function Terms(): ReactNode {
     <div className="flex flex-col gap-2 rounded-button bg-tile p-3 text-sm text-label">
       <p>{t('whatGoes')}</p>
       <p className="font-medium">{t('whatStays')}</p>
-      <ol className="flex list-decimal flex-col gap-1 pl-5 text-quiet">
+      <ol className="flex list-decimal flex-col gap-1 pl-[1.5em] text-quiet">
         {KEPT_AFTER_DELETION.map((kept) => (
           <li key={kept}>{t(kept)}</li>
         ))}

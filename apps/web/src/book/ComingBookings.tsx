@@ -22,7 +22,7 @@ function ComingBooking({ booking }: { booking: RememberedBooking }): ReactNode {
   return (
     <Link
       href={`/book/${storeCode}/${token}?lang=${language}`}
-      className="flex items-center gap-[12px] rounded-card bg-green-fill p-[12px] text-sm text-green-ink active:opacity-70"
+      className="flex items-center gap-3 rounded-card bg-green-fill p-3 text-sm text-green-ink active:opacity-70"
     >
       <CalendarCheck size={20} className="shrink-0" />
       <span className="min-w-0 flex-1">

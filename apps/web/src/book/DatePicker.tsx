@@ -31,7 +31,7 @@ export function DatePicker({ days, value, onChange }: Props): ReactNode {
 
   return (
     <Step title={words('date')} icon={CalendarDays} aside={format.date(value)}>
-      <div className="grid grid-cols-7 whitespace-nowrap text-center max-[379px]:-mx-[10px]">
+      <div className="grid grid-cols-7 whitespace-nowrap text-center max-[379px]:-mx-2.5">
         {WEEKDAYS.map((weekday) => (
           <span key={weekday} aria-hidden className={`py-1 text-[min(0.75rem,5vw)] ${inkOf(weekday)}`}>
             {formatWeekday(weekday, language)}

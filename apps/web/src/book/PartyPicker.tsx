@@ -19,7 +19,7 @@ export function PartyPicker({
   const words = useReservationText();
   return (
     <Step title={words('party')} icon={Users}>
-      <div className="grid grid-cols-5 gap-[8px]">
+      <div className="grid grid-cols-5 gap-2">
         {SIZES.map((count) => (
           <Chip
             key={count}

@@ -26,7 +26,7 @@ export function Slip({ reservation: { state, number } }: { reservation: Reservat
   return (
     <div className={`rounded-card text-center ${TONE_CLASSES[tone]}`}>
       <div className="flex flex-col items-center gap-2 p-4">
-        <Icon size={44} strokeWidth={2.5} className="rounded-full bg-surface p-[10px]" />
+        <Icon size={44} strokeWidth={2.5} className="rounded-full bg-surface p-2.5" />
         <h2 ref={heading} tabIndex={-1} className="text-lg font-bold">
           {t(state)}
         </h2>

@@ -14,7 +14,7 @@ export function Step({ title, icon: Icon, aside, children }: Props): ReactNode {
     <div role="group" aria-label={title} className="flex flex-col gap-2">
       <div className="flex flex-wrap items-center gap-x-2">
         <Icon size={20} className="text-accent" />
-        <h2 className="flex-1 font-bold">{title}</h2>
+        <h2 className="grow font-bold">{title}</h2>
         <p className="text-xs text-quiet">{aside}</p>
       </div>
       {children}

@@ -22,7 +22,7 @@ export const useDrawText = defineText('draw', {
   addPrize: { ja: '賞品を追加', en: 'Add prize' },
   editPrize: { ja: '賞品を編集', en: 'Edit prize' },
   tierLabel: { ja: '等級', en: 'Tier' },
-  weight: { ja: '重み', en: 'Weight' },
+  weight: { ja: '比率', en: 'Weight' },
   weightHint: {
     ja: '同じ等級の中での出やすさです。等級の確率は変わりません',
     en: "Its share within the tier. The tier's own odds stay fixed",

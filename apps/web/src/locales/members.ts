@@ -19,7 +19,6 @@ export const useMembersText = defineText('members', {
   points: { ja: 'ポイント', en: 'Points' },
   skewers: { ja: '累計本数', en: 'Skewers' },
   birthMonth: { ja: '誕生月', en: 'Birth month' },
-  month: { ja: '{{month}}月', en: '{{month}}' },
   joined: { ja: '入会日', en: 'Joined' },
   locked: {
     ja: '暗証番号の誤入力により、{{time}}までお食事券を使えません。',

@@ -17,5 +17,5 @@ export const useOfficeText = defineText('office', {
   groupBranches: { ja: '店舗運営', en: 'Branches' },
   groupLoyalty: { ja: '会員・特典', en: 'Loyalty' },
   groupContent: { ja: 'コンテンツ', en: 'Content' },
-  groupAdmin: { ja: '管理', en: 'Administration' },
+  groupAdmin: { ja: '管理', en: 'Admin' },
 });

@@ -8,6 +8,8 @@ export const useRedemptionsText = defineText('redemptions', {
   },
   from: { ja: '開始日', en: 'From' },
   to: { ja: '終了日', en: 'To' },
+  thisMonth: { ja: '今月', en: 'This month' },
+  lastMonth: { ja: '先月', en: 'Last month' },
   allBranches: { ja: 'すべての店舗', en: 'All branches' },
   csv: { ja: 'CSVをダウンロード', en: 'Download CSV' },
   day: { ja: '営業日', en: 'Business day' },

@@ -65,7 +65,13 @@ const wording = {
   },
 } satisfies Partial<Record<RefusalCode, Wording>>;
 
-const useRefusalText = defineText('refusals', wording);
+const useRefusalText = defineText('refusals', {
+  ...wording,
+  offline: {
+    ja: 'インターネットに接続されていません。接続してからもう一度お試しください。',
+    en: 'You are offline. Connect, then try again.',
+  },
+});
 
 const hasWording = (code: string): code is keyof typeof wording => code in wording;
 
@@ -74,6 +80,7 @@ export function useErrorText(): (error: unknown) => string {
   const t = useRefusalText();
   return (error) => {
     const code = error instanceof Refused ? error.body.code : String(error);
-    return t(hasWording(code) ? code : 'SERVER_ERROR');
+    if (hasWording(code)) return t(code);
+    return t(navigator.onLine ? 'SERVER_ERROR' : 'offline');
   };
 }

@@ -5,7 +5,7 @@ export const useStoresText = defineText('stores', {
   search: { ja: '店名・店舗コード・住所で検索', en: 'Search by name, code or address' },
   filter: { ja: '絞り込み', en: 'Filter' },
   noHours: { ja: '営業時間未登録', en: 'Hours not listed' },
-  noPin: { ja: 'PIN未設定', en: 'No PIN' },
+  noPin: { ja: '暗証番号なし', en: 'No PIN' },
   closedDown: { ja: '閉店済み', en: 'Closed down' },
   noneYet: {
     ja: '店舗はまだありません。シートから取り込むか、店舗を追加してください。',
@@ -31,6 +31,7 @@ export const useStoresText = defineText('stores', {
   reservationUrl: { ja: '予約URL', en: 'Reservation page' },
   bookingSeats: { ja: '予約席数', en: 'Seats for booking' },
 
+  bookingPage: { ja: 'ネット予約ページ', en: 'Our booking page' },
   codeRule: { ja: '文字・数字と「.」「_」「-」が使えます', en: 'Use letters, digits, ".", "_" and "-"' },
   phoneRule: {
     ja: '0または+で始まる電話番号を入力してください',

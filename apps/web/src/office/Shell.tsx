@@ -20,7 +20,7 @@ export function Shell(): ReactNode {
 
   return (
     <div className="lg:flex print:block">
-      <aside className="sticky top-0 hidden h-dvh w-64 shrink-0 flex-col gap-3 overflow-y-auto border-r bg-surface p-3 lg:flex print:!hidden">
+      <aside className="sticky top-0 hidden h-dvh w-64 max-w-[30vw] shrink-0 flex-col gap-3 overflow-y-auto border-r bg-surface px-3 pt-3 lg:flex print:!hidden">
         <p className="min-h-10 shrink-0 px-3 pt-2 text-lg font-bold text-accent">{chainName}</p>
         <SideMenu pages={allowed} />
       </aside>

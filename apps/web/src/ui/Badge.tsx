@@ -15,7 +15,7 @@ export const TONE_CLASSES: Record<Tone | 'grey', string> = {
 export function Badge({ tone, children }: { tone: Tone | 'grey'; children: ReactNode }): ReactNode {
   return (
     <span
-      className={`inline-block whitespace-nowrap rounded-pill px-2.5 py-1 text-xs font-medium ${TONE_CLASSES[tone]}`}
+      className={`inline-block w-max max-w-full rounded-pill px-2.5 py-1 text-xs font-medium ${TONE_CLASSES[tone]}`}
     >
       {children}
     </span>

@@ -14,7 +14,7 @@ export function Card({ title, icon: Icon, actions, children }: Props): ReactNode
       {title && (
         <div className="flex flex-wrap items-center gap-2">
           {Icon && <Icon size={20} className="shrink-0 text-accent" />}
-          <h2 className="min-w-24 flex-1 font-bold">{title}</h2>
+          <h2 className="min-w-0 grow basis-20 font-bold">{title}</h2>
           {actions}
         </div>
       )}

@@ -30,7 +30,7 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>):
     <div role="group" aria-label={label} className="flex flex-wrap gap-2">
       {options.map((option) => (
         <Chip
-          key={option.label}
+          key={String(option.value)}
           selected={option.value === value}
           onClick={() => onChange(option.value)}
           className="px-4"

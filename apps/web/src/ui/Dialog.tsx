@@ -45,11 +45,11 @@ export function Dialog({
       onClose={({ currentTarget }) =>
         currentTarget.isConnected && !currentTarget.open && currentTarget.showModal()
       }
-      className={`w-[calc(100%-1.5rem)] rounded-dialog bg-surface text-left text-strong ${onClose ? 'backdrop:bg-shade/50' : 'backdrop:bg-page'} ${wide ? 'max-w-3xl' : 'max-w-md'}`}
+      className={`w-[calc(100%-24px)] whitespace-normal rounded-dialog bg-surface text-left text-strong ${onClose ? 'backdrop:bg-shade/50' : 'backdrop:bg-page'} ${wide ? 'max-w-3xl' : 'max-w-md'}`}
     >
       <div className="flex flex-col gap-3 p-5 pt-3">
         <div className="flex min-h-touch items-center justify-between gap-2">
-          <h2 id={titleId} className="min-w-0 text-lg font-bold">
+          <h2 id={titleId} className="min-w-0 text-[min(1.125rem,9vw)] font-bold">
             {title}
           </h2>
           {onClose && (
@@ -57,7 +57,7 @@ export function Dialog({
               variant="plain"
               icon={X}
               aria-label={t('close')}
-              className="-mr-3 shrink-0"
+              className="-mr-3 shrink-0 self-start"
               onClick={onClose}
             />
           )}
@@ -69,7 +69,7 @@ export function Dialog({
 }
 
 export function DialogButtons({ children }: { children: ReactNode }): ReactNode {
-  return <div className="mt-1 flex flex-wrap justify-end gap-2 max-sm:*:flex-1">{children}</div>;
+  return <div className="mt-1 flex flex-wrap justify-end gap-2 max-sm:*:grow">{children}</div>;
 }
 
 interface ConfirmProps extends DialogProps {

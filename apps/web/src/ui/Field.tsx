@@ -30,7 +30,7 @@ export function Field({ label, hint, optional, error, children }: Props): ReactN
   const id = useId();
   return (
     <div className="min-w-0">
-      <div className="mb-1.5 flex items-baseline justify-between gap-2">
+      <div className="mb-1.5 flex flex-wrap items-baseline justify-between gap-x-2">
         <label htmlFor={id} className="text-sm font-medium text-label">
           {label}
         </label>

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { reloadAll } from '@/api/hooks';
 import { useCommonText } from '@/locales/common';
 import { useErrorText } from '@/locales/refusals';
 import { Button } from './Button';
@@ -24,9 +25,7 @@ export function Empty({ children }: { children: ReactNode }): ReactNode {
   return <p className="px-4 py-10 text-center text-sm text-quiet">{children}</p>;
 }
 
-type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'> & {
-  refetch: () => unknown;
-};
+type Query<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isFetching'>;
 
 interface Props<Data> {
   query: Query<Data>;
@@ -51,7 +50,7 @@ export function Loaded<Data>({ query, skeletonRows, children }: Props<Data>): Re
     <div role="alert" className="flex flex-col items-center gap-1 px-4 py-8 text-center">
       <p className="font-semibold">{t('loadFailed')}</p>
       <p className="mb-3 text-sm text-quiet">{errorText(query.error)}</p>
-      <Button variant="outline" icon={RotateCw} busy={query.isFetching} onClick={() => query.refetch()}>
+      <Button variant="outline" icon={RotateCw} busy={query.isFetching} onClick={reloadAll}>
         {t('retry')}
       </Button>
     </div>

@@ -27,9 +27,9 @@ function ChangeDetails({ details, note, memberId }: RecordedChange): ReactNode {
     .sort(([a], [b]) => ORDER.indexOf(a) - ORDER.indexOf(b))
     .map(([key, value]) => [label(key), worded(key, String(value))]);
   return (
-    <div className="flex min-w-56 flex-wrap items-center gap-x-4 gap-y-0.5">
+    <div className="flex flex-wrap items-center gap-x-4 gap-y-0.5">
       {[...facts, ...(note ? [[t('note'), note]] : [])].map(([name, value]) => (
-        <span key={name} className="[overflow-wrap:anywhere]">
+        <span key={name}>
           <span className="text-quiet">{name}</span> {value}
         </span>
       ))}
@@ -55,10 +55,10 @@ function Changes(): ReactNode {
       heading: t('when'),
       cell: ({ madeAt }) => <span className="whitespace-nowrap">{format.dateTime(madeAt)}</span>,
     },
-    { heading: t('who'), cell: ({ actor }) => <span className="whitespace-nowrap">{actor}</span> },
+    { heading: t('who'), cell: ({ actor }) => actor },
     {
       heading: t('what'),
-      cell: ({ action }) => <span className="whitespace-nowrap font-medium">{actionText(action)}</span>,
+      cell: ({ action }) => <span className="font-medium">{actionText(action)}</span>,
     },
     { heading: t('details'), cell: (change) => <ChangeDetails {...change} /> },
   ];

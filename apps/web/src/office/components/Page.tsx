@@ -30,7 +30,7 @@ export function Page({ title, lead, back, actions, children }: Props): ReactNode
           </Link>
         )}
         <div className="min-w-0 flex-1 basis-56">
-          <h1 className="text-2xl font-bold">{title}</h1>
+          <h1 className="text-[min(1.5rem,11vw)] font-bold leading-snug">{title}</h1>
           {lead && <p className="mt-1 text-sm text-quiet">{lead}</p>}
         </div>
         {actions && <div className="flex flex-wrap gap-2 print:hidden">{actions}</div>}

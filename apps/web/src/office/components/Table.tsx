@@ -27,6 +27,8 @@ const KIND_CLASSES = {
   actions: 'w-px whitespace-nowrap text-right print:hidden',
 };
 
+const LEAST_REM = { text: 8.5, number: 4, actions: 6 };
+
 export function Table<Row>({ label, columns, rows, rowKey, empty, onOpen }: Props<Row>): ReactNode {
   const frame =
     'relative overflow-x-auto rounded-list border bg-surface print:overflow-visible print:rounded-none';
@@ -37,8 +39,16 @@ export function Table<Row>({ label, columns, rows, rowKey, empty, onOpen }: Prop
       </div>
     );
   }
+  // A container query cannot read a variable, so the width that the columns need is passed as its `em`.
+  const leastWidth = columns.reduce((sum, { kind = 'text' }) => sum + LEAST_REM[kind], 0);
   return (
-    <div role="group" aria-label={label} tabIndex={0} className={frame}>
+    <div
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      className={`${frame} [container:table/inline-size]`}
+      style={{ fontSize: `${leastWidth}rem` }}
+    >
       <table aria-label={label} className="w-full text-sm">
         <thead>
           <tr>
@@ -65,7 +75,8 @@ export function Table<Row>({ label, columns, rows, rowKey, empty, onOpen }: Prop
               {columns.map(({ heading, cell, kind = 'text' }, index) => (
                 <td
                   key={heading}
-                  className={`px-3 py-2 first:pl-4 last:pr-4 print:py-1 ${KIND_CLASSES[kind]} ${kind === 'text' ? 'min-w-24 print:min-w-0' : ''}`}
+                  data-heading={kind === 'actions' || (index === 0 && kind === 'text') ? undefined : heading}
+                  className={`px-3 py-2 first:pl-4 last:pr-4 print:py-1 ${KIND_CLASSES[kind]} ${kind === 'text' ? 'min-w-28 print:min-w-0' : ''}`}
                 >
                   {onOpen && index === 0 ? (
                     <button

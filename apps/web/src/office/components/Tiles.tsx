@@ -7,7 +7,7 @@ export function Tiles({
   tiles: readonly (readonly [label: string, value: ReactNode])[];
 }): ReactNode {
   return (
-    <dl className="grid grid-cols-[repeat(auto-fit,minmax(8rem,1fr))] gap-2">
+    <dl className="grid grid-cols-fit-narrow gap-2">
       {tiles.map(([label, value]) => (
         <div key={label} className="rounded-button border bg-surface px-4 py-3 print:py-1">
           <dt className="text-xs text-quiet">{label}</dt>

@@ -28,7 +28,7 @@ export function SearchBox({
   }, [typed]);
 
   return (
-    <div className="relative min-w-48 grow">
+    <div className="relative min-w-0 grow">
       <Search size={18} className="pointer-events-none absolute left-3 top-1/2 -translate-y-1/2 text-quiet" />
       <input
         type="search"
@@ -86,7 +86,11 @@ export function SelectFilter({
 }: FilterProps<string> & { options: readonly { value: string; label: string }[] }): ReactNode {
   return (
     <Labelled label={label}>
-      <select className={FILTER_CLASS} value={value} onChange={({ target }) => onChange(target.value)}>
+      <select
+        className={`${FILTER_CLASS} !w-72 max-w-full`}
+        value={value}
+        onChange={({ target }) => onChange(target.value)}
+      >
         {options.map((option) => (
           <option key={option.value} value={option.value}>
             {option.label}

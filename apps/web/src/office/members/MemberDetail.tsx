@@ -4,6 +4,7 @@ import {
   listMemberLedger,
   type NotedEntry,
 } from '@loyalty/contract/office/members';
+import { formatMonth } from '@loyalty/rules/format';
 import { Coins } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useCall, usePagedCall } from '@/api/hooks';
@@ -119,7 +120,7 @@ export function MemberDetail({ id }: { id: string }): ReactNode {
               tiles={[
                 [t('points'), format.number(member.pointBalance)],
                 [t('skewers'), format.number(member.skewerTotal)],
-                [t('birthMonth'), t('month', { month: member.birthMonth })],
+                [t('birthMonth'), formatMonth(member.birthMonth, format.language)],
                 [t('joined'), format.date(member.createdAt)],
               ]}
             />

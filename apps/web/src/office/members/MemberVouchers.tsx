@@ -50,10 +50,10 @@ export function MemberVouchers({ id }: { id: string }): ReactNode {
   const [replacing, setReplacing] = useState<MemberVoucher | null>(null);
 
   const twoLines = (first: string, second: string): ReactNode => (
-    <>
+    <div>
       <p className="font-medium">{first}</p>
       <p className="text-xs text-quiet">{second}</p>
-    </>
+    </div>
   );
 
   function action(voucher: MemberVoucher): ReactNode {

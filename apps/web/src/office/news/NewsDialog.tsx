@@ -67,7 +67,7 @@ export function NewsDialog({ item, onClose }: { item?: OfficeNewsItem; onClose: 
       wide
     >
       <TextField form={form} name="title" label={t('headline')} />
-      <div className="grid gap-x-4 sm:grid-cols-2">
+      <div className="grid grid-cols-fit-wide gap-x-4">
         <SelectField form={form} name="category" label={t('category')} options={categories} />
         <DateTimeField
           form={form}
@@ -80,7 +80,7 @@ export function NewsDialog({ item, onClose }: { item?: OfficeNewsItem; onClose: 
       <TextField form={form} name="body" label={t('body')} rows={6} />
       <div className="mb-2 flex flex-wrap items-center gap-3">
         {picture && <Picture imageUrl={picture} />}
-        <div className="flex min-w-48 flex-1 flex-wrap gap-2">
+        <div className="flex min-w-0 grow basis-48 flex-wrap gap-2">
           <PickFileButton
             accept={uploadNewsImage.upload.types.join()}
             busy={upload.isPending}

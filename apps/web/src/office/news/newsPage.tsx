@@ -34,7 +34,7 @@ function News(): ReactNode {
   const query = usePagedCall(listOfficeNews, { query: {} });
   const [editing, setEditing] = useState<{ item?: ListedNewsItem } | null>(null);
   const columns: Column<ListedNewsItem>[] = [
-    { heading: t('headline'), cell: ({ title }) => <span className="block min-w-44">{title}</span> },
+    { heading: t('headline'), cell: ({ title }) => title },
     { heading: t('category'), cell: ({ category }) => t(category) },
     { heading: t('publishedAt'), cell: ({ publishedAt }) => format.dateTime(publishedAt) },
     { heading: t('state'), cell: ({ state }) => <Badge tone={TONES[state]}>{t(state)}</Badge> },

@@ -39,7 +39,7 @@ function QuestDialog({ onClose }: { onClose: () => void }): ReactNode {
       <p className="mb-3 text-sm text-quiet">{t('fixed')}</p>
       <TextField form={form} name="title" label={t('name')} />
       <SelectField form={form} name="conditionType" label={t('condition')} options={conditions} />
-      <div className="grid grid-cols-2 gap-x-4">
+      <div className="grid grid-cols-fit-narrow gap-x-4">
         <NumberField form={form} name="target" label={t('target')} />
         <NumberField form={form} name="rewardPoints" label={t('reward')} />
       </div>
@@ -71,7 +71,7 @@ function Quests(): ReactNode {
   const [isCreating, setCreating] = useState(false);
   const [ending, setEnding] = useState<ListedQuest | null>(null);
   const columns: Column<ListedQuest>[] = [
-    { heading: t('name'), cell: ({ title }) => <span className="block min-w-36 font-medium">{title}</span> },
+    { heading: t('name'), cell: ({ title }) => <span className="font-medium">{title}</span> },
     { heading: t('condition'), cell: ({ conditionType }) => t(conditionType) },
     { heading: t('target'), kind: 'number', cell: ({ target }) => format.number(target) },
     { heading: t('reward'), kind: 'number', cell: ({ rewardPoints }) => format.number(rewardPoints) },

@@ -1,13 +1,19 @@
 import type { Period } from '@loyalty/contract/office/redemptions';
-import { addDays, businessDay } from '@loyalty/rules/jst';
+import { addDays, businessDay, jst } from '@loyalty/rules/jst';
 import type { ReactNode } from 'react';
 import { useRedemptionsText } from '@/locales/redemptions';
+import { Chip } from '@/ui/Chips';
 import { DateFilter } from '../components/filters';
 
 /** Up to and including today's business day. */
 export function lastDays(count: number): Period {
   const to = businessDay(Date.now());
   return { from: addDays(to, 1 - count), to };
+}
+
+function monthsAgo(count: number): Period {
+  const month = jst(businessDay(Date.now())).subtract(count, 'month');
+  return { from: month.startOf('month').format('YYYY-MM-DD'), to: month.endOf('month').format('YYYY-MM-DD') };
 }
 
 /** Moving one end past the other takes the other along. */
@@ -32,6 +38,21 @@ export function PeriodFilter({
         value={to}
         onChange={(day) => onChange({ from: day < from ? day : from, to: day })}
       />
+      <div className="flex flex-wrap gap-2">
+        {(['thisMonth', 'lastMonth'] as const).map((name, count) => {
+          const month = monthsAgo(count);
+          return (
+            <Chip
+              key={name}
+              className="px-4"
+              selected={from === month.from && to === month.to}
+              onClick={() => onChange(month)}
+            >
+              {t(name)}
+            </Chip>
+          );
+        })}
+      </div>
     </>
   );
 }

@@ -72,19 +72,21 @@ function Tiers({ tiers }: Report): ReactNode {
   return (
     <Card title={t('tiers')} icon={Dices}>
       {tiers.map(({ tier, plays, statedPercent }) => (
-        <div key={tier} className="grid grid-cols-[3.5rem_1fr] gap-x-2 gap-y-1 border-b border-divider pb-3">
-          <h3 className="row-span-2 text-sm font-bold">{shared('tier', { tier })}</h3>
-          <Bar
-            label={t('observed', { plays: format.number(plays) })}
-            figure={allPlays ? `${((plays / allPlays) * 100).toFixed(1)}%` : '—'}
-            share={plays / Math.max(1, allPlays)}
-          />
-          <Bar
-            label={t('stated')}
-            figure={`${statedPercent}%`}
-            share={statedPercent / 100}
-            fill="bg-accent-disabled"
-          />
+        <div key={tier} className="flex flex-wrap gap-x-2 border-b border-divider pb-3">
+          <h3 className="w-14 text-sm font-bold">{shared('tier', { tier })}</h3>
+          <div className="flex grow basis-32 flex-col gap-1">
+            <Bar
+              label={t('observed', { plays: format.number(plays) })}
+              figure={allPlays ? `${((plays / allPlays) * 100).toFixed(1)}%` : '—'}
+              share={plays / Math.max(1, allPlays)}
+            />
+            <Bar
+              label={t('stated')}
+              figure={`${statedPercent}%`}
+              share={statedPercent / 100}
+              fill="bg-accent-disabled"
+            />
+          </div>
         </div>
       ))}
       <p className="text-xs text-quiet">{t('plays', { plays: format.number(allPlays) })}</p>
@@ -103,7 +105,7 @@ function ReportPage(): ReactNode {
       </Toolbar>
       <Loaded query={query} skeletonRows={8}>
         {(report) => (
-          <div className="grid gap-4 md:grid-cols-2">
+          <div className="grid grid-cols-fit-wide gap-4">
             <Money {...report} />
             <Tiers {...report} />
           </div>

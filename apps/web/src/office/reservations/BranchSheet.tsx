@@ -1,5 +1,5 @@
 import { type DaySheet, getDaySheet, setBookingStop } from '@loyalty/contract/office/reservations';
-import { addDays, type JstDate } from '@loyalty/rules/jst';
+import { addDays, type JstDate, jstDate } from '@loyalty/rules/jst';
 import { ChevronLeft, ChevronRight, Pause, Play, Plus, Printer } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { useLocation } from 'wouter';
@@ -68,6 +68,7 @@ export function BranchSheet({ storeId, date, branches }: Props): ReactNode {
   const format = useFormat();
   const [, navigate] = useLocation();
   const [isAdding, setAdding] = useState(false);
+  const [openedOn] = useState(() => jstDate(Date.now()));
   const query = useCall(
     getDaySheet,
     { params: { id: storeId }, query: { date } },
@@ -75,7 +76,7 @@ export function BranchSheet({ storeId, date, branches }: Props): ReactNode {
   );
   const sheet = query.data;
   const isCurrent = sheet && !query.isPlaceholderData;
-  const shownDate = date ?? sheet?.date;
+  const shownDate = date ?? sheet?.date ?? openedOn;
   const turnTo = (next: JstDate | undefined, store = storeId): void =>
     navigate(sheetPath(store, next === sheet?.today ? undefined : next), { replace: true });
   const unlisted =
@@ -115,28 +116,24 @@ export function BranchSheet({ storeId, date, branches }: Props): ReactNode {
             onChange={(store) => turnTo(date, store)}
           />
         )}
-        {shownDate && (
-          <>
-            <div className="flex min-w-0 items-end gap-1">
-              <Button
-                variant="outline"
-                icon={ChevronLeft}
-                aria-label={t('previousDay')}
-                onClick={() => turnTo(addDays(shownDate, -1))}
-              />
-              <DateFilter label={words('date')} value={shownDate} onChange={turnTo} />
-              <Button
-                variant="outline"
-                icon={ChevronRight}
-                aria-label={t('nextDay')}
-                onClick={() => turnTo(addDays(shownDate, 1))}
-              />
-            </div>
-            <Button variant="outline" disabled={!date} onClick={() => turnTo(undefined)}>
-              {words('today')}
-            </Button>
-          </>
-        )}
+        <DateFilter label={words('date')} value={shownDate} onChange={turnTo} />
+        <div className="flex gap-1">
+          <Button
+            variant="outline"
+            icon={ChevronLeft}
+            aria-label={t('previousDay')}
+            onClick={() => turnTo(addDays(shownDate, -1))}
+          />
+          <Button
+            variant="outline"
+            icon={ChevronRight}
+            aria-label={t('nextDay')}
+            onClick={() => turnTo(addDays(shownDate, 1))}
+          />
+        </div>
+        <Button variant="outline" disabled={!date} onClick={() => turnTo(undefined)}>
+          {words('today')}
+        </Button>
         {isCurrent && sheet.slots.length > 0 && <StopButton sheet={sheet} />}
       </Toolbar>
       <StrandedBookings storeId={storeId} refetchInterval={REFRESH_MS} />
@@ -145,8 +142,11 @@ export function BranchSheet({ storeId, date, branches }: Props): ReactNode {
           <div inert={!isCurrent} className="flex flex-col gap-4 [&[inert]]:opacity-50">
             {shown.seats === null && <Notice tone="blue">{t('bookingIsOff')}</Notice>}
             {shown.stopped && <Notice tone="amber">{t('stopped')}</Notice>}
-            <Summary sheet={shown} />
-            <SheetLines lines={shown.items} />
+            {/* On a phone the bookings come first. */}
+            <div className="max-sm:order-last">
+              <Summary sheet={shown} />
+            </div>
+            <SheetLines key={shown.storeId + shown.date} lines={shown.items} />
             <p className="text-right text-xs text-quiet">
               {isCurrent && t('updated', { time: format.time(query.dataUpdatedAt) })}
             </p>

@@ -28,17 +28,13 @@ export function MarkButtons({ line }: { line: SheetLine }): ReactNode {
 
   if (line.state === 'cancelled') return null;
   return (
-    <div
-      role="group"
-      aria-label={line.name ?? line.number}
-      className="flex flex-wrap justify-end gap-1.5 whitespace-nowrap"
-    >
+    <div role="group" aria-label={line.name ?? line.number} className="flex flex-wrap justify-end gap-1.5">
       {line.state === 'booked' ? (
         <>
           <Button
             variant="outline"
             icon={Check}
-            className="flex-1 !text-accent"
+            className="grow !text-accent"
             busy={isMarking('arrived')}
             onClick={() => mark('arrived')}
           >

@@ -34,7 +34,7 @@ export function PhoneBookingDialog({ sheet, onClose }: { sheet: DaySheet; onClos
       <p className="mb-2 text-sm font-semibold text-accent">
         {sheet.storeName} · {format.date(sheet.date)}
       </p>
-      <div className="grid grid-cols-[2fr_1fr] gap-3">
+      <div className="grid grid-cols-fit-narrow gap-x-4">
         <SelectField form={form} name="startsAt" label={words('time')} options={times} />
         <NumberField form={form} name="party" label={words('party')} />
       </div>

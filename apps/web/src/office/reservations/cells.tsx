@@ -19,7 +19,7 @@ export function PhoneLink({ phone }: { phone: string | null }): ReactNode {
   return (
     <a
       href={`tel:${phone}`}
-      className="relative -my-2.5 inline-flex min-h-touch items-center whitespace-nowrap tabular-nums text-accent active:opacity-70 print:text-strong"
+      className="relative -my-2.5 inline-flex min-h-touch items-center tabular-nums text-accent active:opacity-70 print:text-strong"
     >
       {formatPhone(phone)}
     </a>

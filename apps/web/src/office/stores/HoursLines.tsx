@@ -9,7 +9,7 @@ export function HoursLines({ regular, note }: { regular: RegularHours; note?: st
   const t = useStoresText();
   const { hours, closed } = writeHours(regular, useLanguage());
   return (
-    <div className="min-w-48 whitespace-pre-line text-sm tabular-nums">
+    <div className="whitespace-pre-line text-sm tabular-nums">
       {hours ? <p>{hours}</p> : <p className="text-quiet">{t('noHours')}</p>}
       {closed && <p>{t('closedOn', { days: closed })}</p>}
       {note && <p className="text-xs text-quiet">{note}</p>}

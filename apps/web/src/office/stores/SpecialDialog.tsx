@@ -2,7 +2,7 @@ import { MAX_SPAN_DAYS, type OfficeStore, setSpecialSpan } from '@loyalty/contra
 import { explainHoursProblem } from '@loyalty/rules/hours/problems';
 import { readDayHours } from '@loyalty/rules/hours/read';
 import { writeDayHours } from '@loyalty/rules/hours/write';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useLanguage } from '@/lib/i18n';
 import { useCallForm } from '@/lib/useCallForm';
@@ -35,9 +35,16 @@ export function SpecialDialog({
   const picker = useController({ control: form.control, name: 'storeIds' });
   const reading = readDayHours(useWatch({ control: form.control, name: 'hours' }));
 
+  // Most special dates are single days, so the last date follows the first until it is set by itself.
+  const from = useWatch({ control: form.control, name: 'from' });
+  const { getFieldState, setValue } = form;
+  useEffect(() => {
+    if (!getFieldState('to').isTouched) setValue('to', from);
+  }, [from, getFieldState, setValue]);
+
   return (
     <FormDialog wide={stores.length > 1} title={t('setSpecial')} form={form} onClose={onClose}>
-      <div className="grid gap-x-4 sm:grid-cols-2">
+      <div className="grid grid-cols-fit-wide gap-x-4">
         <TextField form={form} name="from" type="date" label={t('from')} />
         <TextField
           form={form}

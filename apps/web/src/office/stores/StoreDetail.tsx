@@ -51,10 +51,18 @@ function CloseDownDialog({ store, onClose }: { store: OfficeStore; onClose: () =
 
 function StoreCards({ store }: { store: OfficeStore }): ReactNode {
   const t = useStoresText();
+  const bookingUrl = `${location.origin}/book/${store.code}`;
+  const bookingLink = store.bookingSeats && !store.closedDown && (
+    <a href={bookingUrl} target="_blank" className="py-3 text-accent underline active:opacity-70">
+      {bookingUrl}
+    </a>
+  );
   return (
-    <div className="grid gap-4 lg:grid-cols-2">
+    <div className="grid grid-cols-fit-wide gap-4">
       <Card title={t('details')} icon={Store}>
-        <Details rows={DETAILS.map((name) => [t(name), store[name]])} />
+        <Details
+          rows={[...DETAILS.map((name) => [t(name), store[name]] as const), [t('bookingPage'), bookingLink]]}
+        />
       </Card>
       <Card title={t('hours')} icon={Clock}>
         <HoursLines regular={store} note={store.note} />

@@ -78,7 +78,7 @@ export function StoreDialog({ store, onClose, onSaved }: Props): ReactNode {
 
   return (
     <FormDialog wide title={t(store ? 'edit' : 'add')} form={form} onClose={onClose}>
-      <div className="grid gap-x-4 gap-y-1 sm:grid-cols-2">
+      <div className="grid grid-cols-fit-wide gap-x-4 gap-y-1">
         <TextField {...field('code')} invalid={t('codeRule')} />
         <TextField {...field('phone')} optional type="tel" invalid={t('phoneRule')} />
         <TextField {...field('name')} />
@@ -100,7 +100,7 @@ export function StoreDialog({ store, onClose, onSaved }: Props): ReactNode {
       <TextField {...field('closed')} optional hint={t('forExample', { example: t('closedExample') })} />
       <Understood {...values} />
       <TextField {...field('notice')} optional rows={2} />
-      <div className="grid gap-x-4 gap-y-1 sm:grid-cols-2">
+      <div className="grid grid-cols-fit-wide gap-x-4 gap-y-1">
         <TextField {...field('reservationUrl')} optional type="url" hint={t('urlHint')} />
         <NumberField {...field('bookingSeats')} optional hint={t('seatsHint')} />
       </div>

@@ -17,13 +17,18 @@ const OUTCOME_TONES = { created: 'green', updated: 'amber', unchanged: 'grey' } 
 
 function Changes({ changes }: Pick<PreviewRow, 'changes'>): ReactNode {
   const t = useStoresText();
-  return changes.map(({ column, from, to }) => (
-    <p key={column} className="min-w-48">
-      <span className="text-quiet">{t(column)} </span>
-      <del className="text-quiet">{from ?? t('blank')}</del> →{' '}
-      <ins className="no-underline">{to ?? t('blank')}</ins>
-    </p>
-  ));
+  if (changes.length === 0) return null;
+  return (
+    <div>
+      {changes.map(({ column, from, to }) => (
+        <p key={column}>
+          <span className="text-quiet">{t(column)} </span>
+          <del className="text-quiet">{from ?? t('blank')}</del> →{' '}
+          <ins className="no-underline">{to ?? t('blank')}</ins>
+        </p>
+      ))}
+    </div>
+  );
 }
 
 function Preview({ rows, readings }: NonNullable<StoreImportReply['preview']>): ReactNode {
@@ -60,10 +65,10 @@ function Preview({ rows, readings }: NonNullable<StoreImportReply['preview']>): 
           {
             heading: t('name'),
             cell: ({ code, name, closedDown }) => (
-              <>
+              <div>
                 <p className="font-medium">{name}</p>
                 <p className="text-xs text-quiet">{closedDown ? `${code} · ${t('closedDown')}` : code}</p>
-              </>
+              </div>
             ),
           },
           {

@@ -25,7 +25,7 @@ function NewKey({ name, secret, onClose }: { name: string; secret: string; onClo
             readOnly
             rows={2}
             value={secret}
-            className={`${control.className} resize-none break-all font-mono`}
+            className={`${control.className} resize-none break-all font-mono [field-sizing:content]`}
             onFocus={({ target }) => target.select()}
           />
         )}
