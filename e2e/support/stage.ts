@@ -4,6 +4,7 @@ import { afterAll, afterEach, expect } from 'vitest';
 import { OFFICE, type ServerOptions } from '../../apps/server/test/server';
 import { useServer } from '../../apps/server/test/use-server';
 import { launchChromium } from '../../scripts/lib/chromium';
+import { signInToConsole } from './console';
 import { SITE_DIR } from './site';
 
 const PHONE: BrowserContextOptions = {
@@ -52,10 +53,7 @@ export async function useStage(options: ServerOptions = {}) {
   /** Opens a page of the console on a desktop, signed in. */
   async function openConsole(path: string, user = OFFICE) {
     const page = await open(`/office${path}`, { viewport: { width: 1280, height: 800 } });
-    await page.locator('input[type=email]').fill(user.email);
-    await page.locator('input[type=password]').fill(user.password);
-    await page.locator('button[type=submit]').click();
-    await page.locator('input[autocomplete=current-password]').waitFor({ state: 'detached' });
+    await signInToConsole(page, user);
     return page;
   }
 

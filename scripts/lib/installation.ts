@@ -15,7 +15,7 @@ import { freePort } from './postgres';
 import { ROOT } from './run';
 
 const exec = promisify(execFile);
-const OFFICE = { email: 'office@example.com', password: 'office-password' };
+export const OFFICE = { email: 'office@example.com', password: 'office-password' };
 
 /** Set BENCH_FROM_SOURCE while writing a benchmark, to skip the build. Its figures then include tsx. */
 const LOYALTY = process.env.BENCH_FROM_SOURCE
