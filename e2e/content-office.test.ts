@@ -126,5 +126,7 @@ it('voids a receipt, unless it has been scanned', async () => {
   await fill(office, 'Receipt code', refunded);
   await press(office, 'Void');
   await sees(office, 'The receipt is void');
-  expect((await server.call(scanReceipt, { token, body: { code: refunded } })).status).not.toBe(200);
+  expect((await server.call(scanReceipt, { token, body: { code: refunded } })).body.code).toBe(
+    'NOT_RECOGNIZED',
+  );
 });

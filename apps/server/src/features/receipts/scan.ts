@@ -70,9 +70,10 @@ export async function scan(context: Context, attempt: Attempt, code: string): Pr
     async explain() {
       const receipt = await context.db
         .selectFrom('receipts')
-        .select('spent')
+        .select(['spent', 'voided'])
         .where('code', '=', code)
         .executeTakeFirst();
+      if (receipt?.voided) return new Refusal('NOT_RECOGNIZED');
       return receipt?.spent
         ? new Refusal('ALREADY_USED', { message: 'This receipt was already used.' })
         : new Refusal('TOO_OLD');

@@ -139,7 +139,7 @@ it('voids a receipt once, on record, and sending it again does not bring it back
     { details: { receiptCode: body.code } },
   ]);
   expect((await send([body])).body).toEqual({ created: 0, unchanged: 1 });
-  expect((await server.call(scanReceipt, { token: member.token, body })).status).not.toBe(200);
+  expect((await server.call(scanReceipt, { token: member.token, body })).body.code).toBe('NOT_RECOGNIZED');
   expect(await server.sql('select from receipt_entries where receipt_code = $1', [body.code])).toEqual([]);
 });
 
