@@ -11,9 +11,18 @@ import { SetupError } from '../platform/setup-error';
 
 export const commandLineAuthor = ({ clock }: Context): Author => ({ actor: 'command line', now: clock() });
 
+const lacksEmbedded = ({ DATABASE_URL, DATA_DIR }: Settings): boolean =>
+  !DATABASE_URL && !existsSync(clusterFolder(DATA_DIR));
+
 /** Opens the database that the environment names for one command, and closes it afterwards. */
 export async function withContext(work: (context: Context) => Promise<void>): Promise<void> {
-  const context = await openContext(readSettings(process.env));
+  const settings = readSettings(process.env);
+  // Right before the first start, and otherwise the sign of a wrong folder.
+  if (lacksEmbedded(settings))
+    console.error(
+      `Starting a new database in ${settings.DATA_DIR}. If the server already has one, set DATA_DIR or DATABASE_URL as it has.`,
+    );
+  const context = await openContext(settings);
   try {
     await work(context);
   } finally {
@@ -40,7 +49,7 @@ export async function withExistingDatabase<Result>(
       ? 'DATABASE_URL names a database that holds no loyalty data. Check its name.'
       : `There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL as the server has it.`,
   );
-  if (!settings.DATABASE_URL && !existsSync(clusterFolder(settings.DATA_DIR))) throw missing;
+  if (lacksEmbedded(settings)) throw missing;
   return withDatabase(settings, async (db) => {
     if ((await appliedMigrations(db)).length === 0) throw missing;
     return work(db);

@@ -1,16 +1,18 @@
 import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { signInOffice } from '@loyalty/contract/office/session';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { throwawayDatabase } from '../../test/databases';
 import { startServer } from '../../test/server';
 
 const database = await throwawayDatabase();
 afterAll(() => database.drop());
 
-function users(command, input = '') {
+function users(command, input = '', env = database.env) {
   const args = ['--import', 'tsx', join(import.meta.dirname, '../main.ts'), 'users', ...command.split(' ')];
-  const { status, stdout, stderr } = spawnSync(process.execPath, args, { env: database.env, input });
+  const { status, stdout, stderr } = spawnSync(process.execPath, args, { env, input });
   return `${status}: ${stdout}${stderr}`;
 }
 
@@ -30,4 +32,10 @@ it('adds, lists, resets and removes users, but not the last', { timeout: 240_000
   await server.ok(signInOffice, { body: { email: 'b@example.com', password: 'chosen password' } });
   await server.stop();
   expect(users('remove a@example.com')).toBe('0: Removed a@example.com.\n');
+});
+
+it('says so when a mistyped DATA_DIR gives it a new database', () => {
+  const DATA_DIR = mkdtempSync(join(tmpdir(), 'loyalty-users-'));
+  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  expect(users('add a@example.com', '', { DATA_DIR })).toContain(`Starting a new database in ${DATA_DIR}.`);
 });

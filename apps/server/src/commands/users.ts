@@ -71,7 +71,7 @@ usersCommand
   .command('add')
   .description('add a head-office user, or a sign-in for one branch')
   .argument('<email>', 'the address to sign in with', readEmail)
-  .option('--branch <code>', "limit it to this branch's day sheet")
+  .option('--branch <code>', "limit it to this branch's day sheet and redemptions")
   .addOption(passwordOption)
   .action(async (email: string, options: Options) => {
     const password = await choosePassword(options);
