@@ -23,6 +23,8 @@ test('missing PINs are shown once, even if the first reply is lost, and one can 
   await sees(page, 'Something went wrong');
   await button(page, 'Generate').click();
   await sees(page, 'will not be shown again');
+  for (const name of ['Tills', 'Branch PINs']) await page.getByRole('link', { name }).click();
+  await sees(page, 'will not be shown again');
   const pin = await rowOf(page, '渋谷店').getByRole('cell').last().textContent();
   expect((await tryRedeem(server, await voucherHolder(server), store, { pin })).status).toBe(200);
 

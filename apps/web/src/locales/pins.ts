@@ -8,6 +8,10 @@ export const usePinsText = defineText('pins', {
   },
   search: { ja: '店名・店舗コードで検索', en: 'Search by name or code' },
   none: { ja: '該当する店舗がありません', en: 'No branches match' },
+  noBranches: {
+    ja: '先に「店舗」で店舗を登録してください。',
+    en: 'Add your branches first, under Branches.',
+  },
   pin: { ja: '暗証番号', en: 'PIN' },
   isSet: { ja: '設定済み', en: 'Set' },
   missing: { ja: '未設定', en: 'No PIN' },

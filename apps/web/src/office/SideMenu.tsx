@@ -38,7 +38,7 @@ export function SideMenu({ pages, onChoose }: { pages: ConsolePage[]; onChoose?:
           </div>
         ))}
       </nav>
-      <div className="bottom-0 border-t bg-surface py-2 lg:sticky">
+      <div className="border-t py-2">
         <p className="px-3 text-sm font-medium">{user.storeName ?? t('headOffice')}</p>
         <p className="mb-1 px-3 text-xs text-quiet">{user.email}</p>
         <div className="flex flex-wrap justify-between px-1 *:!px-2">

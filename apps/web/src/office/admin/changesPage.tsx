@@ -51,15 +51,12 @@ function Changes(): ReactNode {
   const format = useFormat();
   const query = usePagedCall(listChanges, { query: {} });
   const columns: Column<RecordedChange>[] = [
+    { heading: t('when'), cell: ({ madeAt }) => format.dateTime(madeAt) },
     {
-      heading: t('when'),
-      cell: ({ madeAt }) => <span className="whitespace-nowrap">{format.dateTime(madeAt)}</span>,
+      heading: t('who'),
+      cell: ({ actor }) => <span className="block w-max max-w-[min(14rem,70vw)]">{actor}</span>,
     },
-    { heading: t('who'), cell: ({ actor }) => actor },
-    {
-      heading: t('what'),
-      cell: ({ action }) => <span className="font-medium">{actionText(action)}</span>,
-    },
+    { heading: t('what'), cell: ({ action }) => <span className="font-medium">{actionText(action)}</span> },
     { heading: t('details'), cell: (change) => <ChangeDetails {...change} /> },
   ];
   return (

@@ -42,14 +42,14 @@ function Users(): ReactNode {
       heading: t('actions'),
       kind: 'actions',
       cell: (user) => (
-        <>
+        <div className="flex flex-wrap justify-end md:flex-nowrap">
           <Button variant="plain" onClick={() => setDialog(<PasswordDialog user={user} onClose={close} />)}>
             {t('reset')}
           </Button>
           <Button variant="plain" onClick={() => setDialog(<RemoveUserDialog user={user} onClose={close} />)}>
             {t('remove')}
           </Button>
-        </>
+        </div>
       ),
     },
   ];

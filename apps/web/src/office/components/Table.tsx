@@ -27,7 +27,7 @@ const KIND_CLASSES = {
   actions: 'w-px whitespace-nowrap text-right print:hidden',
 };
 
-const LEAST_REM = { text: 8.5, number: 4, actions: 6 };
+const LEAST_REM = { text: 8.5, number: 6, actions: 6 };
 
 export function Table<Row>({ label, columns, rows, rowKey, empty, onOpen }: Props<Row>): ReactNode {
   const frame =

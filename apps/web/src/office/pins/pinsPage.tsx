@@ -20,7 +20,7 @@ import { Page } from '../components/Page';
 import type { Column } from '../components/Table';
 import type { ConsolePage } from '../consolePage';
 import { matching } from '../stores/matching';
-import { NewPins } from './NewPins';
+import { NewPins, useNewPins } from './NewPins';
 
 function PinDialog({ store, onClose }: { store: OfficeStore; onClose: () => void }): ReactNode {
   const t = usePinsText();
@@ -71,7 +71,7 @@ function Pins(): ReactNode {
   const [typed, setTyped] = useState('');
   const [editing, setEditing] = useState<OfficeStore | null>(null);
   const [generatingFor, setGeneratingFor] = useState<string[] | null>(null);
-  const [newPins, setNewPins] = useState<NewPin[]>([]);
+  const [newPins, setNewPins] = useNewPins();
   if (newPins.length > 0) return <NewPins pins={newPins} onDone={() => setNewPins([])} />;
 
   const stores = query.data?.items.filter((store) => !store.closedDown) ?? [];
@@ -123,7 +123,7 @@ function Pins(): ReactNode {
             columns={columns}
             rows={matching(stores, typed)}
             rowKey={({ id }) => id}
-            empty={t('none')}
+            empty={t(stores.length > 0 ? 'none' : 'noBranches')}
           />
         )}
       </Loaded>

@@ -78,7 +78,7 @@ function Quests(): ReactNode {
     {
       heading: t('period'),
       cell: ({ startsAt, endsAt }) => (
-        <p className="whitespace-nowrap">
+        <p>
           {format.dateTime(startsAt)} –<br />
           {format.dateTime(endsAt)}
         </p>

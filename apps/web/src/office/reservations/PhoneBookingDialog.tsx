@@ -34,10 +34,8 @@ export function PhoneBookingDialog({ sheet, onClose }: { sheet: DaySheet; onClos
       <p className="mb-2 text-sm font-semibold text-accent">
         {sheet.storeName} · {format.date(sheet.date)}
       </p>
-      <div className="grid grid-cols-fit-narrow gap-x-4">
-        <SelectField form={form} name="startsAt" label={words('time')} options={times} />
-        <NumberField form={form} name="party" label={words('party')} />
-      </div>
+      <SelectField form={form} name="startsAt" label={words('time')} options={times} />
+      <NumberField form={form} name="party" label={words('party')} />
       <TextField form={form} name="name" label={words('name')} />
       <TextField form={form} name="phone" label={words('phone')} type="tel" invalid={words('badPhone')} />
       <TextField form={form} name="request" label={words('request')} rows={2} optional />
