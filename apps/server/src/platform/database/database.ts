@@ -79,7 +79,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  const upkeep = embedded && scheduleUpkeep(db, log);
+  const stopUpkeep = embedded && scheduleUpkeep(db, log);
 
   return {
     db,
@@ -94,7 +94,7 @@ export async function openDatabase(settings: Settings, log: Logger): Promise<Dat
       }
     },
     async close(): Promise<void> {
-      upkeep?.stop();
+      await stopUpkeep?.();
       await pool.end();
       await embedded?.close();
     },

@@ -14,7 +14,17 @@ export async function tidyEmbedded(db: Db): Promise<void> {
   await sql`checkpoint`.execute(db);
 }
 
-export function scheduleUpkeep(db: Db, log: Logger): Cron {
+/** The function returned stops it, and waits for a tidy that is under way. */
+export function scheduleUpkeep(db: Db, log: Logger): () => Promise<void> {
   const report = (err: unknown): void => log.error({ err }, 'database upkeep failed');
-  return new Cron('30 * * * * *', { protect: true, unref: true, catch: report }, () => tidyEmbedded(db));
+  let running = Promise.resolve();
+  const cron = new Cron(
+    '30 * * * * *',
+    { protect: true, unref: true },
+    () => (running = tidyEmbedded(db).catch(report)),
+  );
+  return () => {
+    cron.stop();
+    return running;
+  };
 }
