@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { toRomaji } from 'wanakana';
 import { PREFECTURES } from './prefectures';
 import { searchStores } from './storeSearch';
 
@@ -15,7 +16,7 @@ const STORES = [
 ].map(([name, kana, prefecture, address]) => ({ name, kana, prefecture, address }));
 
 const TOKYO = ['新宿三丁目店', '市ヶ谷店', '都庁前店'];
-const namesFound = (typed) => searchStores(STORES, typed).map(({ name }) => name);
+const namesFound = (typed) => searchStores(STORES, typed, toRomaji).map(({ name }) => name);
 
 test.each([
   [['京都', 'きょうと', 'キョウト', 'Kyoto', 'ＫＹＯＴＯ', 'Kyōto', '京都府'], ['木屋町店']],
@@ -25,9 +26,23 @@ test.each([
   [['市ケ谷', '市ヶ谷'], ['市ヶ谷店']],
   [['都庁'], ['都庁前店']],
   [['野毛bar', 'のげ', '神奈川県横浜市', 'kanagawa'], ['野毛ＢＡＲ店']],
+  [['shinjuku', 'Shinjuku-sanchōme', 'sanchoume', 'shinj', 'ｓｈｉｎｊｕｋｕ tokyo'], ['新宿三丁目店']],
+  [['tochomae', 'tochou mae'], ['都庁前店']],
+  [['noge', 'nogeba'], ['野毛ＢＡＲ店']],
   [['さが', 'null', 'undefined', '.*店(', '新宿 京都', 'テン東京'], []],
 ])('%j finds %j', (spellings, names) => {
   for (const typed of spellings) expect(namesFound(typed), typed).toEqual(names);
+});
+
+test.each([
+  ['シンバシテン', ['shinbashi', 'shimbashi', 'shim']],
+  ['シンオオサカテン', ['Shin-Osaka', "shin'osaka", 'shinoosaka', 'osaka']],
+  ['ハッチョウボリテン', ['hatchobori']],
+  ['フチュウホンマチテン', ['fuchuhommachi', 'fuchu honmachi']],
+  ['モトウエノテン', ['ueno']],
+])('%s is found as %j', (kana, spellings) => {
+  const store = { name: '店', kana, prefecture: '', address: '' };
+  for (const typed of spellings) expect(searchStores([store], typed, toRomaji), typed).toEqual([store]);
 });
 
 test('nothing typed finds everything', () => {

@@ -39,18 +39,39 @@ function foldedText(store: Searchable): string {
   return text;
 }
 
+/** Kana to Hepburn letters. It is handed in, so that only a screen which searches loads the tables. */
+export type Romanize = (kana: string) => string;
+
+const readings = new WeakMap<Searchable, string>();
+
+/** The name letter for letter (sanchoume), without long vowels (sanchome), and as on signs (shimbashi). */
+function readingsOf(store: Searchable, romanize: Romanize): string {
+  let text = readings.get(store);
+  if (text === undefined) {
+    const spelled = fold(romanize((store.kana ?? store.name).normalize('NFKC')));
+    const short = spelled.replace(/([aeou])\1|(o)u/g, '$1$2');
+    text = fold([spelled, short, short.replace(/n(?=[bmp])/g, 'm')].join('\n'));
+    readings.set(store, text);
+  }
+  return text;
+}
+
 /** Does ahead of time the work that would otherwise fall on the first keystroke. */
 export const prepareSearch = (stores: Searchable[]): void => stores.forEach(foldedText);
 
 /**
  * The branches, in their order, whose name, kana or area holds every typed word. Width, case,
- * spaces, hyphens, and hiragana or katakana make no difference.
+ * spaces, hyphens, and hiragana or katakana make no difference. With `romanize`, a name's romaji finds it too.
  */
-export function searchStores<Store extends Searchable>(stores: Store[], typed: string): Store[] {
+export function searchStores<Store extends Searchable>(
+  stores: Store[],
+  typed: string,
+  romanize?: Romanize,
+): Store[] {
   const words = [...new Set(typed.split(/\s+/).map(fold))].filter(Boolean);
   if (words.length === 0) return stores;
-  return stores.filter((store) => {
-    const text = foldedText(store);
-    return words.every((word) => text.includes(word));
-  });
+  const holds = (store: Store, word: string): boolean =>
+    foldedText(store).includes(word) ||
+    (romanize !== undefined && /^[a-z]/.test(word) && readingsOf(store, romanize).includes(word));
+  return stores.filter((store) => words.every((word) => holds(store, word)));
 }

@@ -17,6 +17,7 @@ import { useFavorites } from '@/src/hooks/useFavorites';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 import { locate, usePosition } from '@/src/hooks/usePosition';
+import { useRomanize } from '@/src/hooks/useRomanize';
 import { useStores, type Directory } from '@/src/hooks/useStores';
 import { FinderBar } from './FinderBar';
 import { statusWords } from './hoursWords';
@@ -43,10 +44,11 @@ export function StoresScreen(): ReactNode {
   const [filter, setFilter] = useState<StoreFilter>('all');
   const [wantsMap, setWantsMap] = useState(false);
 
+  const romanize = useRomanize();
   const searched = useDeferredValue(typed);
   const { stores, holidays } = query.data ?? NOTHING_YET;
   const sorted = nearestFirst(stores, position);
-  const found = filterStores(searchStores(sorted, searched), filter, { favorites, holidays, now });
+  const found = filterStores(searchStores(sorted, searched, romanize), filter, { favorites, holidays, now });
 
   function open({ id }: Store): void {
     Keyboard.dismiss();
