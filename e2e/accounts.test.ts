@@ -109,6 +109,7 @@ test('an ended session asks for sign-in, and loses nothing', async () => {
     body: { currentPassword: member.password, password },
   });
   await page.goto('/');
+  await sees(page, 'perhaps because the password was changed');
   await inDialog(page, 'Sign in').click();
   await field(page, 'Email').fill(member.email);
   await field(page, 'Password').fill(member.password);

@@ -4,7 +4,7 @@ import { jwtDecode } from 'jwt-decode';
 import { serverNow } from '@/src/state/clock';
 import { currentOwner, endMemberSession, saveGuestToken, saveMember, useSession } from '@/src/state/session';
 import { send, TIMEOUT_MS } from './http';
-import { isRefusal, Refusal } from './Refusal';
+import { isRefusal } from './Refusal';
 
 type Input<C extends Call> = CallInput<C> & (C extends { keyed: true } ? { key: string } : unknown);
 type Sending = Parameters<typeof send>[1];
@@ -46,12 +46,14 @@ async function sendAsMember<C extends Call>(
   // A late answer about an earlier token must not end, or bring back, a session.
   const isCurrent = (): boolean => useSession.getState().member?.token === token;
   try {
-    if (hasExpired(token)) throw new Refusal({ code: 'UNAUTHORIZED', message: 'The token has expired.' });
     const { reply, renewedToken } = await send(call, { ...sending, token });
     if (renewedToken && isCurrent()) await saveMember(id, renewedToken);
     return reply;
   } catch (error) {
-    if (isRefusal(error, 'UNAUTHORIZED') && isCurrent()) await endMemberSession('expired');
+    // Only the server ends a session, since the phone's clock may have jumped. The expiry tells why.
+    if (isRefusal(error, 'UNAUTHORIZED') && isCurrent()) {
+      await endMemberSession(hasExpired(token) ? 'expired' : 'revoked');
+    }
     throw error;
   }
 }

@@ -3,23 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { usePush } from '@/src/hooks/usePush';
-import { acknowledgeExpiry, useSession } from '@/src/state/session';
+import { acknowledgeLapse, useSession } from '@/src/state/session';
 
 /** What an account needs on every screen: its notifications, and a prompt when its session ends. */
 export function AccountWatch(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasExpired = useSession((session) => session.hasExpired);
+  const lapse = useSession((session) => session.lapse);
   usePush();
   return (
     <ConfirmDialog
-      isOpen={hasExpired}
+      isOpen={lapse !== null}
       title={t('account.expiredTitle')}
-      message={t('account.expiredText')}
+      message={t(lapse === 'revoked' ? 'account.revokedText' : 'account.expiredText')}
       confirmLabel={t('account.signIn')}
-      onClose={acknowledgeExpiry}
+      onClose={acknowledgeLapse}
       onConfirm={() => {
-        acknowledgeExpiry();
+        acknowledgeLapse();
         navigation.navigate('SignIn', { reason: 'expired' });
       }}
     />

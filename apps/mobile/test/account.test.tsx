@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { push } from '@/lib/push';
-import { keychain, launch, openTab, relaunch, tap } from './support/phone';
+import { keychain, launch, openTab, relaunch, signOut, tap } from './support/phone';
 import { serverForFile } from './support/server';
 
 const server = serverForFile();
@@ -27,11 +27,7 @@ test('the token lives only in the secure store, from sign-in to sign-out', async
   expect(await plainStorage()).not.toContain(keychain.get('memberToken'));
   expect(await plainStorage()).not.toContain(password);
 
-  await openTab('My Page');
-  await tap('Sign out');
-  await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-  await screen.findByText("You're browsing as a guest");
+  await signOut();
   await relaunch();
   expect(keychain.size).toBe(0);
   expect(await plainStorage()).not.toContain(ownerId);
@@ -57,4 +53,20 @@ test('the toggle is saved, and a push token is sent only when there is one', asy
   fireEvent(await screen.findByLabelText('Notifications'), 'valueChange', false);
   await waitFor(() => expect(setEnabled).toHaveBeenLastCalledWith(false));
   expect((await saved()).notificationsOn).toBe(false);
+});
+
+test.each([
+  ['this phone', null],
+  ['another phone', 'another phone'],
+])('signing out with the push token of %s on the server leaves %s', async (latest, left) => {
+  const { ownerId, token } = await server.member();
+  const held = async () =>
+    (await server.sql('select * from members where owner_id = $1', [ownerId]))[0].pushToken;
+  await server.sql('update members set notifications_on = true where owner_id = $1', [ownerId]);
+  jest.spyOn(push, 'register').mockResolvedValue('this phone');
+  await launch({ member: { id: ownerId, token } });
+  await waitFor(async () => expect(await held()).toBe('this phone'));
+  await server.sql('update members set push_token = $2 where owner_id = $1', [ownerId, latest]);
+  await signOut();
+  expect(await held()).toBe(left);
 });

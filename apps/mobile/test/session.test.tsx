@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { register } from '@loyalty/contract/accounts';
+import { DAY_MS } from '@loyalty/rules/jst';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { enterMember, leaveMember } from '@/src/hooks/memberSession';
@@ -61,6 +62,19 @@ test('storage that cannot be read never costs the guest their device id', async 
   await balanceOf(6);
 });
 
+test("a phone's clock that jumps a year ahead signs no one out", async () => {
+  const { ownerId, token } = await server.member({ points: 12 });
+  await launch({ member: { id: ownerId, token } });
+  await balanceOf(12);
+  await server.grantPoints(ownerId, 1);
+  const rightNow = Date.now;
+  const jump = jest.spyOn(Date, 'now').mockImplementation(() => rightNow() + 365 * DAY_MS);
+  await relaunch();
+  await balanceOf(13);
+  jump.mockRestore();
+  expect(useSession.getState().member?.id).toBe(ownerId);
+});
+
 test("after 90 days a guest gets a new token unseen, and a member's session ends", async () => {
   const guest = await server.guest({ points: 8 });
   await launch(guest);
@@ -71,7 +85,7 @@ test("after 90 days a guest gets a new token unseen, and a member's session ends
   await balanceOf(31);
 
   await server.grantPoints(guest.ownerId, 1);
-  await server.advance(91 * 24 * 60 * 60 * 1000);
+  await server.advance(91 * DAY_MS);
   await relaunch();
   await screen.findByLabelText(/^Your points: 9\./, { includeHiddenElements: true });
   expect(useSession.getState().member).toBeNull();

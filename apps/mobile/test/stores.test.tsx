@@ -11,7 +11,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
 import { enterMember } from '@/src/hooks/memberSession';
 import * as storeCalls from '@/src/services/stores';
-import { launch, openTab, relaunch, setOnline, tap } from './support/phone';
+import { launch, openTab, relaunch, setOnline, signOut, tap } from './support/phone';
 import { serverForFile } from './support/server';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
@@ -35,6 +35,7 @@ beforeAll(async () => {
   await add({
     code: '001',
     name: '新宿(東)店',
+    kana: 'シンジュクヒガシテン',
     address: '東京都新宿区1',
     lat: 35.69,
     lng: 139.7,
@@ -91,6 +92,13 @@ test('pins follow the search and open their branch', async () => {
   });
   fireEvent(pin, 'calloutPress');
   await screen.findByRole('heading', { name: '京都店' });
+});
+
+test('a branch is found by the romaji of its name', async () => {
+  await openStores();
+  fireEvent.changeText(screen.getByLabelText('Search by name or area'), 'shinjuku');
+  await screen.findByText('1 branch');
+  expect(screen.getByText('新宿(東)店')).toBeOnTheScreen();
 });
 
 test('only a tap on the banner asks for location', async () => {
@@ -168,4 +176,16 @@ test('a guest takes both sent and unsent stars into registration', async () => {
 
   await waitFor(async () => expect(await starredBy(member)).toHaveLength(2));
   await waitFor(() => expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2));
+});
+
+test('signing out warns of a star that could not be sent, and sends it first', async () => {
+  const { ownerId, token } = await server.member();
+  await openStores({ member: { id: ownerId, token } });
+  const outage = jest.spyOn(storeCalls, 'saveFavorite').mockRejectedValue(new Error('down'));
+  await tap('Favorite: 京都店', 'checkbox');
+  await signOut(async () => {
+    await screen.findByText(/^Your latest favorites aren't saved yet/);
+    outage.mockRestore();
+  });
+  expect((await server.ok(listFavorites, { token })).items).toMatchObject([{ storeId: kyoto.id }]);
 });

@@ -6,8 +6,10 @@ import type {
   resetPassword,
 } from '@loyalty/contract/accounts';
 import { MINUTE_MS, toMs } from '@loyalty/rules/jst';
+import { onlineManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { isRefusal } from '@/api/Refusal';
+import { push } from '@/lib/push';
 import {
   deleteMember,
   patchMe,
@@ -19,11 +21,13 @@ import {
   type BodyOf,
   type Credentials,
 } from '@/src/services/account';
+import { fetchMe } from '@/src/services/me';
 import { serverNow } from '@/src/state/clock';
 import { useRegistration } from '@/src/state/registration';
-import { acknowledgeExpiry, saveMember, useSession } from '@/src/state/session';
+import { currentOwner, saveMember, useSession } from '@/src/state/session';
 import { notify } from '@/src/state/toast';
 import { enterMember, leaveMember } from './memberSession';
+import { sendFavoritesNow } from './useFavorites';
 import { refetchHoldings } from './useKeyedAction';
 import { updateMe } from './useMe';
 
@@ -74,11 +78,22 @@ export async function savePassword(form: BodyOf<typeof changePassword>): Promise
   await saveMember(member.id, token);
 }
 
+/** The server holds one token for a member, and another phone's must stay. */
+async function withdrawPushToken(): Promise<void> {
+  const held = (await fetchMe()).member?.pushToken;
+  if (held && held === (await push.register())) await patchMe({ pushToken: null });
+}
+
+/** Settles up with the server if it can be reached, and signs out either way. */
+export async function signOut(): Promise<void> {
+  const owner = currentOwner();
+  if (onlineManager.isOnline()) await Promise.allSettled([sendFavoritesNow(), withdrawPushToken()]);
+  await leaveMember(owner);
+}
+
 export async function deleteAccount(): Promise<void> {
   const { member } = useSession.getState();
   if (!member) return;
   await deleteMember(member.token);
   await leaveMember(member.id);
-  // A refetch may have met the ended token first.
-  acknowledgeExpiry();
 }

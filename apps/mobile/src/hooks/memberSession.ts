@@ -1,5 +1,12 @@
 import { dropOwnersKeys } from '@/src/state/actionKeys';
-import { currentOwner, endMemberSession, GUEST, saveGuestToken, saveMember } from '@/src/state/session';
+import {
+  acknowledgeLapse,
+  currentOwner,
+  endMemberSession,
+  GUEST,
+  saveGuestToken,
+  saveMember,
+} from '@/src/state/session';
 import { useOwnStamp } from '@/src/state/stamp';
 import { forgetOwnersChanges, handOverChanges } from '@/src/state/unsentFavorites';
 import { cacheKeys } from './cache/cacheKeys';
@@ -21,9 +28,11 @@ export async function enterMember(
 export async function leaveMember(owner = currentOwner()): Promise<void> {
   if (owner === GUEST) return;
   await Promise.all([
-    endMemberSession('signedOut'),
+    endMemberSession(null),
     dropOwnersKeys(owner),
     forgetOwnersChanges(owner),
     useOwnStamp.setState({ voucherId: null }),
   ]);
+  // A call may have met an ended token first, and whoever leaves on purpose needs no prompt.
+  acknowledgeLapse();
 }

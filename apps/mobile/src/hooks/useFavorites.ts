@@ -51,6 +51,16 @@ async function sendChange(change: FavoriteChange): Promise<void> {
   if (!nextChange()) void queryClient.invalidateQueries({ queryKey });
 }
 
+export function useHasUnsentFavorites(): boolean {
+  const owner = useOwner();
+  return useUnsentFavorites(({ changes }) => changes.some((change) => change.owner === owner));
+}
+
+/** Rejects at the first change that cannot be sent. */
+export async function sendFavoritesNow(): Promise<void> {
+  for (let change = nextChange(); change; change = nextChange()) await sendChange(change);
+}
+
 /** Sends unsent changes one at a time, so that they arrive in order. Returns how to stop. */
 export function keepFavoritesSent(): () => void {
   let isBusy = false;

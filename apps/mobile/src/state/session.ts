@@ -4,20 +4,23 @@ import { secrets, storage } from '@/lib/storage';
 
 export const GUEST = 'guest';
 
+/** `revoked`: the password was changed, or the account deleted, somewhere else. */
+type Lapse = 'expired' | 'revoked';
+
 interface Session {
   /** The guest's secret. It stays through sign-in, so the guest's holdings are there after sign-out. */
   deviceId: string;
   guestToken: string | null;
   member: { id: string; token: string } | null;
-  /** The member's token ran out or was refused, and they have not been asked to sign in again yet. */
-  hasExpired: boolean;
+  /** Why the member's session ended, until they have been asked to sign in again. */
+  lapse: Lapse | null;
 }
 
 export const useSession = create<Session>(() => ({
   deviceId: '',
   guestToken: null,
   member: null,
-  hasExpired: false,
+  lapse: null,
 }));
 
 const ownerOf = (session: Session): string => session.member?.id ?? GUEST;
@@ -41,7 +44,7 @@ export async function restoreSession(): Promise<void> {
   // Android restores storage from a backup without the keystore, which then cannot be read.
   const token = memberId ? await secrets.getItem('memberToken').catch(() => null) : null;
   const member = memberId && token ? { id: memberId, token } : null;
-  useSession.setState({ deviceId, guestToken, member, hasExpired: Boolean(memberId && !member) });
+  useSession.setState({ deviceId, guestToken, member, lapse: memberId && !member ? 'expired' : null });
   if (!member) await eraseMember();
 }
 
@@ -52,7 +55,7 @@ export async function saveGuestToken(guestToken: string | null): Promise<void> {
 
 /** Starts a member's session, or gives it a newer token. */
 export async function saveMember(id: string, token: string): Promise<void> {
-  useSession.setState({ member: { id, token }, hasExpired: false });
+  useSession.setState({ member: { id, token }, lapse: null });
   await Promise.all([secrets.setItem('memberToken', token), storage.setItem('memberId', id)]);
 }
 
@@ -61,10 +64,10 @@ async function eraseMember(): Promise<void> {
 }
 
 /** Unanswered actions' keys stay, for when the same member signs in again after an expiry. */
-export async function endMemberSession(cause: 'signedOut' | 'expired'): Promise<void> {
+export async function endMemberSession(lapse: Lapse | null): Promise<void> {
   if (!useSession.getState().member) return;
-  useSession.setState({ member: null, hasExpired: cause === 'expired' });
+  useSession.setState({ member: null, lapse });
   await eraseMember();
 }
 
-export const acknowledgeExpiry = (): void => useSession.setState({ hasExpired: false });
+export const acknowledgeLapse = (): void => useSession.setState({ lapse: null });

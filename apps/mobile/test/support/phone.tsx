@@ -1,6 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanupAsync, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { App } from '@/app/App';
 import { preloadScreens } from '@/app/navigation/lazyScreen';
@@ -49,6 +57,15 @@ export async function tap(name: string | RegExp, role = 'button') {
 
 export async function openTab(name: string) {
   await userEvent.press(await screen.findByLabelText(name));
+}
+
+export async function signOut(whileAsked = async () => {}) {
+  await openTab('My Page');
+  await tap('Sign out');
+  await screen.findByText('Sign out?');
+  await whileAsked();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+  await screen.findByText("You're browsing as a guest");
 }
 
 // With an empty cache, compiling a screen takes longer than a test waits for it.

@@ -103,4 +103,8 @@ export const account = {
     en: 'Your session has ended. Your points and vouchers are kept with your account.',
     ja: 'ログインの有効期限が切れました。ポイントとお食事券はアカウントに保存されています。',
   },
+  revokedText: {
+    en: 'This phone was signed out, perhaps because the password was changed or the account was deleted.',
+    ja: 'パスワードの変更や退会などにより、この端末はログアウトされました。',
+  },
 } satisfies Strings;

@@ -29,6 +29,10 @@ export const myPage = {
     en: 'Your points and vouchers are kept with your account, and nothing of it stays on this phone.',
     ja: 'ポイントとお食事券はアカウントに保存されています。この端末に会員情報は残りません。',
   },
+  unsentFavorites: {
+    en: "Your latest favorites aren't saved yet. Without a connection, signing out loses them.",
+    ja: '未保存のお気に入りがあります。通信できないままログアウトすると、変更は失われます。',
+  },
   signedOut: { en: 'Signed out', ja: 'ログアウトしました' },
 
   delete: { en: 'Delete account', ja: 'アカウントを削除（退会）' },

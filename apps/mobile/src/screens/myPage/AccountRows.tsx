@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/atoms/Notice/Notice';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
-import { deleteAccount } from '@/src/hooks/account';
-import { leaveMember } from '@/src/hooks/memberSession';
+import { deleteAccount, signOut } from '@/src/hooks/account';
+import { useHasUnsentFavorites } from '@/src/hooks/useFavorites';
 import { notify, notifyFailure } from '@/src/state/toast';
 import { RowGroup } from './RowGroup';
 import { WhatStays } from './WhatStays';
@@ -15,6 +16,12 @@ export function AccountRows(): ReactNode {
   const navigation = useNavigation();
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const close = (): void => setAsking(null);
+  const hasUnsentFavorites = useHasUnsentFavorites();
+  const leaving = useMutation({
+    mutationFn: signOut,
+    onSuccess: () => notify(t('myPage.signedOut')),
+    onError: notifyFailure,
+  });
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => notify(t('myPage.deleted')),
@@ -36,9 +43,12 @@ export function AccountRows(): ReactNode {
         title={t('myPage.signOutTitle')}
         message={t('myPage.signOutText')}
         confirmLabel={t('myPage.signOut')}
+        busy={leaving.isPending}
         onClose={close}
-        onConfirm={() => void leaveMember().then(() => notify(t('myPage.signedOut')), notifyFailure)}
-      />
+        onConfirm={leaving.mutate}
+      >
+        {hasUnsentFavorites && <Notice tone="amber" icon="star" message={t('myPage.unsentFavorites')} />}
+      </ConfirmDialog>
       <ConfirmDialog
         destructive
         isOpen={asking === 'delete'}
