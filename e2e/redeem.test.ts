@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@loyalty/rules/jst';
 import { beforeEach, expect, test } from 'vitest';
 import { PIN, storeWithPin, tryRedeem, voucherHolder, WRONG_PIN } from '../apps/server/test/redemptions';
 import { addTestStore } from '../apps/server/test/stores';
+import { signedIn } from './support/accounts';
 import { button, seesButton } from './support/app';
 import { expectAccessible, sees, useStage } from './support/stage';
 
@@ -20,14 +21,8 @@ const IN_YOKOHAMA = { permissions: ['geolocation'], geolocation: { latitude: 35.
 beforeEach(() => server.setTime('2027-01-08T19:30:00+09:00'));
 
 /** A newly installed app, signed in, showing the member's voucher. */
-function phoneOf({ ownerId, token, voucher }, device = {}) {
-  const localStorage = [
-    { name: 'memberId', value: ownerId },
-    { name: 'memberToken', value: token },
-  ];
-  const storageState = { cookies: [], origins: [{ origin: server.origin, localStorage }] };
-  return open(`/vouchers/${voucher.id}`, { storageState, ...device });
-}
+const phoneOf = (holder, device = {}) =>
+  open(`/vouchers/${holder.voucher.id}`, { ...signedIn(server, holder), ...device });
 
 async function handOver(page) {
   await button(page, 'Use at store').click();

@@ -1,7 +1,9 @@
 import { playDraw } from '@loyalty/contract/draw';
 import { setDrawPaused } from '@loyalty/contract/office/draw';
+import { jst } from '@loyalty/rules/jst';
 import { expect, test } from 'vitest';
-import { button, seesButton } from './support/app';
+import { signedIn } from './support/accounts';
+import { button, openTab, seesButton } from './support/app';
 import { sees, useStage } from './support/stage';
 
 const { server, open } = await useStage();
@@ -32,4 +34,19 @@ test('a draw paused after the screen loaded says so, and takes nothing', async (
   await page.getByRole('status').getByText('The draw is paused for now').waitFor();
   await seesButton(page, 'Play · 10 pt', { disabled: true });
   await sees(page, '12 pt');
+});
+
+test("a new database's titles show in the reader's language, and head office's own as written", async () => {
+  const { token, ownerId } = await server.member({ points: 10, birthMonth: jst(server.now()).month() + 1 });
+  await server.ok(setDrawPaused, { token: await server.officeToken(), body: { paused: false } });
+  await server.sql(`update voucher_templates set title = '串5本券' where face_value_yen = 200`);
+  server.context.cache.clear();
+  server.rig(0, 0);
+  await server.ok(playDraw, { token });
+
+  const page = await open('/vouchers', signedIn(server, { token, ownerId }));
+  await expect.poll(() => button(page, /Meal voucher/).count(), { timeout: 20_000 }).toBe(3);
+  await openTab(page, 'Draw');
+  await sees(page, '串5本券 · Valid 30 days');
+  expect(await page.getByText('Meal voucher · Valid 30 days').count()).toBe(3);
 });

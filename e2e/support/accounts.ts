@@ -22,3 +22,12 @@ export async function fillRegistration(page: Page, email: string) {
   await field(page, 'Nickname').fill('<b>x</b>');
   await page.getByRole('radio', { name: 'Jul' }).click();
 }
+
+/** For a new device that the member is already signed in on. */
+export function signedIn({ origin }: { origin: string }, { ownerId, token }) {
+  const localStorage = [
+    { name: 'memberId', value: ownerId },
+    { name: 'memberToken', value: token },
+  ];
+  return { storageState: { cookies: [], origins: [{ origin, localStorage }] } };
+}

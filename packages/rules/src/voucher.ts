@@ -15,3 +15,9 @@ export function voucherStateAt(
 ): VoucherState {
   return voucher.state === 'usable' && toMs(voucher.expiresAt) <= now ? 'expired' : voucher.state;
 }
+
+const STOCK_TITLE = /^([\d,]+円お食事券|ご入会お祝い券|お誕生月お祝い券)$/;
+
+/** Null for a title of the kind that a new database has, which only repeats the value or the source. */
+export const ownTitle = ({ title }: { title: string }): string | null =>
+  STOCK_TITLE.test(title) ? null : title;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { isWeb } from '@/lib/env';
 import type { StackParams } from '@/src/screens/routes';
+import { HeaderTitle } from './HeaderTitle';
 import { ScreenBoundary } from './ScreenBoundary';
 import { STACK } from './screens';
 import { Tabs } from './Tabs';
@@ -20,6 +21,7 @@ export function RootStack(): ReactNode {
         headerTintColor: colors.accent.DEFAULT,
         headerTitleAlign: 'center',
         headerTitleStyle: { color: colors.strong, fontSize: 17, fontWeight: '700' },
+        headerTitle: isWeb ? ({ children }) => <HeaderTitle title={children} /> : undefined,
         headerBackButtonDisplayMode: 'minimal',
         headerBackTitle: t('common.back'),
         // The library's own button on the web is small, and named in English only.

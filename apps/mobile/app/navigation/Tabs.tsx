@@ -7,8 +7,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { isWeb } from '@/lib/env';
+import { useMe } from '@/src/hooks/useMe';
 import { useRefresh } from '@/src/hooks/useRefresh';
 import type { TabParams } from '@/src/screens/routes';
+import { HeaderTitle } from './HeaderTitle';
 import { ScreenBoundary } from './ScreenBoundary';
 import { TABS } from './screens';
 
@@ -29,6 +31,7 @@ function RefreshButton(): ReactNode {
 
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
+  const chainName = useMe().data?.chain.name;
   const insets = useSafeAreaInsets();
   // The tab bar already stands clear of the home bar.
   const insetsAboveBar = { ...insets, bottom: 0 };
@@ -41,7 +44,7 @@ export function Tabs(): ReactNode {
       )}
       screenOptions={{
         headerTitleAlign: 'left',
-        headerTitleStyle: { fontSize: 20, fontWeight: '700' },
+        headerTitle: ({ children }) => <HeaderTitle large title={children} />,
         headerRight: isWeb ? () => <RefreshButton /> : undefined,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
@@ -63,7 +66,8 @@ export function Tabs(): ReactNode {
           name={name as keyof TabParams}
           component={screen}
           options={{
-            title: t(title),
+            title: (name === 'Home' && chainName) || t(title),
+            tabBarLabel: t(title),
             tabBarAccessibilityLabel: t(title),
             tabBarIcon: ({ color, focused }) => (
               <View

@@ -18,10 +18,12 @@ export function Card({ title, icon, aside, className, children }: Props): ReactN
     <View className={cn('gap-3 rounded-card border border-border bg-surface p-4', className)}>
       {title && (
         <View className="flex-row flex-wrap items-center gap-2">
-          {icon && <Icon name={icon} />}
-          <Text role="heading" className="shrink grow font-bold">
-            {title}
-          </Text>
+          <View className="max-w-full grow flex-row items-center gap-2">
+            {icon && <Icon name={icon} />}
+            <Text role="heading" className="shrink font-bold">
+              {title}
+            </Text>
+          </View>
           {aside}
         </View>
       )}

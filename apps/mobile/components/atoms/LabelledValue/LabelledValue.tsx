@@ -7,7 +7,7 @@ export function LabelledValue({ label, value }: { label: string; value: string }
   return (
     <View className="flex-row flex-wrap justify-between gap-x-4">
       <Text variant="quiet">{label}</Text>
-      <Text variant="row" className="max-w-full shrink grow text-right font-semibold">
+      <Text variant="row" className="shrink grow text-right font-semibold">
         {value}
       </Text>
     </View>

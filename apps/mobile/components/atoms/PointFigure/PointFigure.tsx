@@ -14,7 +14,7 @@ interface Props {
 export function PointFigure({ points, size, color = 'text-accent' }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text maxFontSizeMultiplier={1.4} className={`font-bold ${size} ${color}`}>
+    <Text variant="display" className={`font-bold ${size} ${color}`}>
       {points === undefined ? '–' : formatNumber(points)}
       <Text className={`font-semibold ${color}`}> {t('common.pointUnit')}</Text>
     </Text>

@@ -1,4 +1,5 @@
 import { DRAW_COST, pointsUntilDraw } from '@loyalty/rules/draw';
+import { formatNumber } from '@loyalty/rules/format';
 import { art, colors } from '@loyalty/theme/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ export function DrawProgress({
 }): ReactNode {
   const { t } = useTranslation();
   const missing = pointsUntilDraw(balance ?? 0);
+  const plays = Math.floor((balance ?? 0) / DRAW_COST);
   return (
     <Touchable onPress={onPress} className="flex-row items-center gap-3">
       <View className="shrink grow gap-2">
@@ -25,7 +27,7 @@ export function DrawProgress({
             ? t('common.tabDraw')
             : missing
               ? t('points.untilDraw', { count: missing })
-              : t('points.plays', { count: Math.floor(balance / DRAW_COST) })}
+              : t('points.plays', { count: plays, number: formatNumber(plays) })}
         </Text>
         <View aria-hidden className="flex-row items-center gap-[3px] pl-5 pr-2">
           <View className="absolute inset-x-0 h-[3px] rounded-pill" style={{ backgroundColor: art.bamboo }} />

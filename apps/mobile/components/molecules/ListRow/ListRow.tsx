@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
+import { useIsCramped } from '@/lib/cramped';
 
 interface Props {
   title: string;
@@ -19,12 +20,12 @@ interface Props {
 const ROW = 'min-h-16 flex-row items-center gap-3 px-4 py-2.5';
 
 export function ListRow({ title, detail, icon, trailing, onPress, danger }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const content = (
     <>
       {icon && <Icon name={icon} color={danger ? colors.danger : undefined} />}
-      {/* With large text, what trails moves below the title. */}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="min-w-[45%] flex-1 gap-0.5">
+        <View className={`gap-0.5 ${isCramped ? 'w-full' : 'min-w-[45%] flex-1'}`}>
           <Text variant="name" className={danger ? 'text-danger' : undefined}>
             {title}
           </Text>

@@ -5,7 +5,7 @@ import Svg, { G, Line } from 'react-native-svg';
 import { Figure } from '@/components/atoms/Mascot/Figure';
 import { Waves } from '@/components/atoms/Waves/Waves';
 
-export const STUB_WIDTH = 76;
+export const stubWidth = (isSlim: boolean): number => (isSlim ? 28 : 76);
 
 /** Like banknotes, values differ in colour and portrait, so that the right one is found at a glance. */
 function designOf(yen: number): { ground: string; line: string; stage: number; viewBox: string } {
@@ -15,22 +15,32 @@ function designOf(yen: number): { ground: string; line: string; stage: number; v
   return { ground: art.sky, line: colors.surface, stage: 2, viewBox: '-62 44 130 152' };
 }
 
-export function Stub({ yen, isSpent }: { yen: number; isSpent: boolean }): ReactNode {
+export function Stub({
+  yen,
+  isSpent,
+  isSlim,
+}: {
+  yen: number;
+  isSpent: boolean;
+  isSlim: boolean;
+}): ReactNode {
   const { ground, line, stage, viewBox } = designOf(yen);
   return (
-    <View aria-hidden className="items-center justify-center" style={{ width: STUB_WIDTH }}>
+    <View aria-hidden className="items-center justify-center" style={{ width: stubWidth(isSlim) }}>
       {isSpent ? (
         <Waves ground={colors.border} line={colors.surface} />
       ) : (
         <Waves ground={ground} line={line} />
       )}
-      <View>
-        <Svg width={68} height={84} viewBox={viewBox}>
-          <G opacity={isSpent ? 0.45 : 1}>
-            <Figure stage={stage} mood={isSpent ? 'sleep' : 'smile'} />
-          </G>
-        </Svg>
-      </View>
+      {!isSlim && (
+        <View>
+          <Svg width={68} height={84} viewBox={viewBox}>
+            <G opacity={isSpent ? 0.45 : 1}>
+              <Figure stage={stage} mood={isSpent ? 'sleep' : 'smile'} />
+            </G>
+          </Svg>
+        </View>
+      )}
       <View className="absolute inset-y-0 right-0">
         <Svg width={3} height="100%">
           <Line

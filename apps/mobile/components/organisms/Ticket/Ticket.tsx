@@ -1,5 +1,5 @@
 import type { Voucher } from '@loyalty/contract/vouchers';
-import { voucherStateAt } from '@loyalty/rules/voucher';
+import { ownTitle, voucherStateAt } from '@loyalty/rules/voucher';
 import { daysLeft, expiresSoon, lastValidInstant } from '@loyalty/rules/wallet';
 import { art, colors } from '@loyalty/theme/tokens';
 import type { ReactNode } from 'react';
@@ -7,8 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { useFormat } from '@/lib/format';
-import { Stub, STUB_WIDTH } from './Stub';
+import { Stub, stubWidth } from './Stub';
 
 interface Props {
   voucher: Voucher;
@@ -35,14 +36,15 @@ function Seal({ label, color }: { label: string; color: string }): ReactNode {
 export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const state = voucherStateAt(voucher, now);
   const isSpent = state !== 'usable';
   const days = daysLeft(voucher, now);
-  const notch = { left: STUB_WIDTH - 8, backgroundColor: ground };
+  const notch = { left: stubWidth(isCramped) - 8, backgroundColor: ground };
   return (
     <View className="overflow-hidden">
       <View className="min-h-[116px] flex-row overflow-hidden rounded-card bg-surface">
-        <Stub yen={voucher.faceValueYen} isSpent={isSpent} />
+        <Stub yen={voucher.faceValueYen} isSpent={isSpent} isSlim={isCramped} />
         <View className="flex-1 justify-center gap-0.5 rounded-r-card border-y border-r border-border py-3 pl-4 pr-3">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="meta" className="font-semibold">
@@ -57,14 +59,10 @@ export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode
               />
             )}
           </View>
-          <Text
-            variant="display"
-            maxFontSizeMultiplier={1.4}
-            className={isSpent ? 'text-quiet' : 'text-accent'}
-          >
+          <Text variant="display" className={isSpent ? 'text-quiet' : 'text-accent'}>
             {format.yen(voucher.faceValueYen)}
           </Text>
-          <Text variant="label">{voucher.title}</Text>
+          <Text variant="label">{ownTitle(voucher) ?? t('vouchers.kind')}</Text>
           <Text variant="meta">
             {voucher.usedAt
               ? t('vouchers.usedOn', { when: format.dateTime(voucher.usedAt) })

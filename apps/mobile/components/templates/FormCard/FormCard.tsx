@@ -40,7 +40,7 @@ export function FormCard({ title, lead, art, children }: Props): ReactNode {
                 {title}
               </Text>
               {lead && (
-                <Text variant="quiet" className="max-w-full text-center">
+                <Text variant="quiet" className="text-center">
                   {lead}
                 </Text>
               )}

@@ -2,6 +2,7 @@ import { colors } from '@loyalty/theme/tokens';
 import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BarText } from '@/components/ui/Text/Text';
 import { isWeb } from '@/lib/env';
 
 interface Props {
@@ -25,7 +26,11 @@ export function ScreenFrame(props: Props): ReactNode {
     ) : undefined;
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: footer ? 0 : bottom }}>
-      {header && <View className="gap-2 px-4 pt-3">{header}</View>}
+      {header && (
+        <View className="gap-2 px-4 pt-3">
+          <BarText>{header}</BarText>
+        </View>
+      )}
       {scroll ? (
         <ScrollView
           tabIndex={isWeb ? 0 : undefined}
@@ -44,7 +49,7 @@ export function ScreenFrame(props: Props): ReactNode {
           className="gap-2 border-t border-border bg-surface px-4 pt-3"
           style={{ paddingBottom: bottom + 12 }}
         >
-          {footer}
+          <BarText>{footer}</BarText>
         </View>
       )}
     </View>

@@ -1,6 +1,7 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useIsCramped } from '@/lib/cramped';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { buttonStyle, inkOf, type ButtonVariant } from './Button.styles';
@@ -23,6 +24,7 @@ interface Props {
 
 export function Button(props: Props): ReactNode {
   const { label, onPress, variant = 'solid', large, icon, cost, busy = false, disabled = false } = props;
+  const isCramped = useIsCramped();
   const unavailable = disabled && !busy;
   const ink = inkOf(variant, unavailable);
   const text = cost ? `${label} · ${cost}` : label;
@@ -35,7 +37,7 @@ export function Button(props: Props): ReactNode {
       className={buttonStyle({ variant, large, unavailable, class: props.className })}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={ink} />}
-      {icon && !busy && <Icon name={icon} size={18} color={ink} />}
+      {icon && !busy && !isCramped && <Icon name={icon} size={18} color={ink} />}
       <Text variant="value" className="shrink text-center" style={{ color: ink }}>
         {text}
       </Text>

@@ -35,7 +35,7 @@ export function Input({ label, invalid, icon, trailing, className, ref, ...props
         ref={ref as never}
         aria-label={label}
         placeholderTextColor={colors.quiet}
-        className="min-h-touch min-w-0 flex-1 px-3 text-[16px] text-strong web:outline-none"
+        className="min-h-touch min-w-0 flex-1 px-3 py-2 text-[1rem] text-strong web:outline-none"
         {...props}
       />
       {trailing}

@@ -20,3 +20,14 @@ export const textStyle = tva({
     },
   },
 });
+
+export type TextVariant = NonNullable<NonNullable<Parameters<typeof textStyle>[0]>['variant']>;
+
+/** Text that is large already grows less with the reader's setting, as a phone's own headings do. */
+export const MOST_GROWTH: Partial<Record<TextVariant | 'bar', number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  subheading: 1.8,
+  bar: 1.4,
+};

@@ -4,8 +4,8 @@ export const points = {
   balance: { en: 'Your points', ja: '保有ポイント' },
   untilDraw_one: { en: '{{count}} more point to play the draw', ja: '抽選まであと{{count}}ポイント' },
   untilDraw_other: { en: '{{count}} more points to play the draw', ja: '抽選まであと{{count}}ポイント' },
-  plays_one: { en: 'You can play the draw once', ja: '抽選に{{count}}回チャレンジできます' },
-  plays_other: { en: 'You can play the draw {{count}} times', ja: '抽選に{{count}}回チャレンジできます' },
+  plays_one: { en: 'You can play the draw once', ja: '抽選に{{number}}回チャレンジできます' },
+  plays_other: { en: 'You can play the draw {{number}} times', ja: '抽選に{{number}}回チャレンジできます' },
 
   notUpdated: {
     en: "Couldn't update your points. Try again",

@@ -2,6 +2,7 @@ import type { Strings } from '../languages';
 
 export const vouchers = {
   title: { en: 'Voucher', ja: 'お食事券' },
+  kind: { en: 'Meal voucher', ja: 'お食事券' },
   usable: { en: 'Usable', ja: '利用可能' },
   used: { en: 'Used', ja: '使用済み' },
   expired: { en: 'Expired', ja: '期限切れ' },

@@ -9,6 +9,7 @@ import type { z } from 'zod';
 import { Chip } from '@/components/atoms/Chip/Chip';
 import { FieldNote } from '@/components/molecules/Field/Field';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { isWeb } from '@/lib/env';
 import { useFormat } from '@/lib/format';
 import { BoundField } from './fields';
@@ -27,6 +28,7 @@ function readYear(typed: string): number | string | null {
 function MonthPicker({ form }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
+  const isCramped = useIsCramped();
   const { field, fieldState } = useController({ control: form.control, name: 'birthMonth' });
   return (
     <View className="gap-1">
@@ -35,7 +37,7 @@ function MonthPicker({ form }: Props): ReactNode {
       </Text>
       <View role="radiogroup" aria-label={t('account.birthMonth')} className="-mx-1 flex-row flex-wrap">
         {MONTHS.map((month) => (
-          <View key={month} className="w-1/4 px-1">
+          <View key={month} className={`px-1 ${isCramped ? 'w-1/3' : 'w-1/4'}`}>
             <Chip
               snug
               label={formatMonth(month, language)}

@@ -6,12 +6,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { SummaryTile } from '@/components/atoms/SummaryTile/SummaryTile';
 import { Waves } from '@/components/atoms/Waves/Waves';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { useFormat } from '@/lib/format';
 import { Drum } from './Drum';
 
 export function DrawBanner({ table, balance }: { table: DrawTable; balance: number | undefined }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const drumSize = useWindowDimensions().width < 360 ? 104 : 136;
   const best = Math.max(...table.tiers.flatMap(({ prizes }) => prizes.map((prize) => prize.faceValueYen)));
   const inPoints = (points: number): string => `${format.number(points)} ${t('common.pointUnit')}`;
@@ -27,9 +29,9 @@ export function DrawBanner({ table, balance }: { table: DrawTable; balance: numb
             {t('draw.lead', { value: format.yen(best) })}
           </Text>
         </View>
-        <Drum size={drumSize} />
+        {!isCramped && <Drum size={drumSize} />}
       </View>
-      <View className="flex-row gap-2 rounded-b-dialog border-x border-b border-border bg-surface p-3">
+      <View className="flex-row flex-wrap gap-2 rounded-b-dialog border-x border-b border-border bg-surface p-3">
         <SummaryTile label={t('points.balance')} value={balance === undefined ? '–' : inPoints(balance)} />
         <SummaryTile label={t('draw.cost')} value={inPoints(table.cost)} />
       </View>

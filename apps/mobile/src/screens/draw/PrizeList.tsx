@@ -1,10 +1,12 @@
 import type { DrawTable } from '@loyalty/contract/draw';
+import { ownTitle } from '@loyalty/rules/voucher';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { ListFrame } from '@/components/molecules/ListFrame/ListFrame';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { useFormat } from '@/lib/format';
 import { Ball } from './Ball';
 import { lookOf } from './tiers';
@@ -14,6 +16,7 @@ export const percent = (value: number): string => `${Number(value.toPrecision(3)
 export function PrizeList({ tiers }: Pick<DrawTable, 'tiers'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   return (
     <View className="gap-2">
       <Text role="heading" variant="subheading">
@@ -22,7 +25,7 @@ export function PrizeList({ tiers }: Pick<DrawTable, 'tiers'>): ReactNode {
       <ListFrame>
         {tiers.map(({ tier, percent: tierPercent, prizes }) => (
           <View key={tier} accessible className="flex-row items-center gap-3 px-4 py-3">
-            <Ball tier={tier} size={40} />
+            {!isCramped && <Ball tier={tier} size={40} />}
             <View className="flex-1 gap-1">
               {prizes.map((prize, index) => (
                 <View key={prize.id}>
@@ -37,7 +40,7 @@ export function PrizeList({ tiers }: Pick<DrawTable, 'tiers'>): ReactNode {
                   </View>
                   <Text variant="meta">
                     {[
-                      prize.title,
+                      ownTitle(prize) ?? t('vouchers.kind'),
                       t('draw.validDays', { count: prize.validDays }),
                       prize.minSpendYen && t('vouchers.minSpend', { amount: format.yen(prize.minSpendYen) }),
                       prizes.length > 1 && percent(prize.percent),

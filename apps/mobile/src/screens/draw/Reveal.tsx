@@ -11,7 +11,7 @@ import { Pop } from '@/components/atoms/Pop/Pop';
 import { Waves } from '@/components/atoms/Waves/Waves';
 import { Ticket } from '@/components/organisms/Ticket/Ticket';
 import { Button } from '@/components/ui/Button/Button';
-import { Text } from '@/components/ui/Text/Text';
+import { BarText, Text } from '@/components/ui/Text/Text';
 import { announce } from '@/lib/announce';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
@@ -70,7 +70,7 @@ function Prize({ outcome: { tier, voucher }, withShow, children }: Props): React
           <Text variant="subheading" style={ink}>
             {t(look.cheer)}
           </Text>
-          <Text role="heading" className="text-center text-4xl font-extrabold" style={ink}>
+          <Text role="heading" variant="display" className="text-center text-4xl font-extrabold" style={ink}>
             {t(look.name)}
           </Text>
         </View>
@@ -83,7 +83,9 @@ function Prize({ outcome: { tier, voucher }, withShow, children }: Props): React
         className="items-center rounded-t-sheet bg-surface px-4 pt-4"
         style={{ paddingBottom: bottom + 12 }}
       >
-        <View className="w-full max-w-[408px] gap-2">{children}</View>
+        <View className="w-full max-w-[408px] gap-2">
+          <BarText>{children}</BarText>
+        </View>
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { vouchersIn } from '@loyalty/rules/wallet';
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { Card } from '@/components/atoms/Card/Card';
@@ -36,9 +36,6 @@ export function HomeScreen(): ReactNode {
   const hasSpun = week.todaysSpin !== undefined;
   // A guest who has never been online has nothing yet.
   const balance = me?.pointBalance ?? (isOnline || isMember ? undefined : 0);
-
-  const chainName = me?.chain.name;
-  useLayoutEffect(() => navigation.setOptions({ headerTitle: chainName }), [navigation, chainName]);
 
   return (
     <ScreenFrame {...refresh}>

@@ -13,6 +13,7 @@ import { MascotMoon } from '@/components/molecules/MascotMoon/MascotMoon';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
+import { useIsCramped } from '@/lib/cramped';
 
 interface Props {
   balance: number | undefined;
@@ -23,15 +24,16 @@ interface Props {
 export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const moon = useWindowDimensions().width < 360 ? 104 : 128;
   const stage = member?.rankStage ?? 1;
   const name = t(stageName(stage));
 
   return (
     <View className="overflow-hidden rounded-dialog">
-      <View className="flex-row items-center gap-2 px-4 py-3">
+      <View className={`gap-2 px-4 py-3 ${isCramped ? '' : 'flex-row items-center'}`}>
         <Waves />
-        <View className="flex-1 gap-2">
+        <View className={`gap-2 ${isCramped ? '' : 'flex-1'}`}>
           <Text numberOfLines={2} className="font-bold text-surface">
             {member ? t('home.greeting', { name: member.nickname }) : t('home.welcome')}
           </Text>
@@ -47,7 +49,7 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
             </View>
             <PointFigure
               points={balance}
-              size={(balance ?? 0) < 1000 ? 'text-[48px] leading-[56px]' : 'text-[30px] leading-[56px]'}
+              size={(balance ?? 0) < 1000 ? 'text-5xl leading-[3.5rem]' : 'text-3xl leading-[3.5rem]'}
               color="text-surface"
             />
           </Touchable>
@@ -55,7 +57,7 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
         <Touchable
           aria-label={t('home.openRank', { name })}
           onPress={() => navigation.navigate('Rank')}
-          className="max-w-[50%] items-center"
+          className={`items-center ${isCramped ? '' : 'max-w-[50%]'}`}
         >
           <MascotMoon stage={stage} size={moon} mood={hasSpun ? 'joy' : 'smile'} />
           <Badge tone="purple" label={name} className="-mt-2 self-center" />

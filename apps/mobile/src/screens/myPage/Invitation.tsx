@@ -6,6 +6,7 @@ import { Mascot } from '@/components/atoms/Mascot/Mascot';
 import { Button } from '@/components/ui/Button/Button';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 
 const BENEFITS = [
   ['tag', 'myPage.inviteVouchers'],
@@ -16,11 +17,12 @@ const BENEFITS = [
 
 export function Invitation(props: { onRegister: () => void; onSignIn: () => void }): ReactNode {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
+      <View className={`gap-3 ${isCramped ? '' : 'flex-row items-center'}`}>
         <Mascot stage={2} size={72} mood="joy" />
-        <View className="flex-1 gap-1">
+        <View className="shrink gap-1">
           <Text role="heading" variant="subheading">
             {t('myPage.inviteTitle')}
           </Text>

@@ -9,20 +9,22 @@ import { LabelledValue } from '@/components/atoms/LabelledValue/LabelledValue';
 import { Mascot, stageName } from '@/components/atoms/Mascot/Mascot';
 import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { useFormat } from '@/lib/format';
 
 export function MemberCard({ member, onEdit }: { member: Member; onEdit: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const month = formatMonth(member.birthMonth, format.language);
   return (
     <Card>
-      <View className="flex-row items-center gap-4">
-        <View className="overflow-hidden rounded-dialog bg-accent-tint p-1">
+      <View className={`gap-4 ${isCramped ? '' : 'flex-row items-center'}`}>
+        <View className="self-start overflow-hidden rounded-dialog bg-accent-tint p-1">
           <Mascot stage={member.rankStage} size={72} />
         </View>
-        <View className="flex-1 items-start gap-1.5">
-          <Text role="heading" variant="heading" className="max-w-full">
+        <View className="shrink items-start gap-1.5">
+          <Text role="heading" variant="heading">
             {t('myPage.nickname', { nickname: member.nickname })}
           </Text>
           <Badge tone="purple" label={t(stageName(member.rankStage))} />

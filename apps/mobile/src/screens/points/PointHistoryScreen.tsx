@@ -67,7 +67,9 @@ export function PointHistoryScreen(): ReactNode {
           <Card className="mb-4 items-center gap-1">
             <Text variant="label">{t('points.balance')}</Text>
             <PointFigure points={balance} size="text-4xl" />
-            <Text variant="meta">{t('points.neverExpire')}</Text>
+            <Text variant="meta" className="text-center">
+              {t('points.neverExpire')}
+            </Text>
           </Card>
         }
         ListEmptyComponent={

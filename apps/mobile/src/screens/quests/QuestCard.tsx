@@ -12,6 +12,7 @@ import { ProgressBar } from '@/components/atoms/ProgressBar/ProgressBar';
 import { Button } from '@/components/ui/Button/Button';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
+import { useIsCramped } from '@/lib/cramped';
 import { useFormat } from '@/lib/format';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useClaim } from '@/src/hooks/useQuests';
@@ -44,6 +45,7 @@ function ClaimButton({ id }: { id: string }): ReactNode {
 export function QuestCard({ quest, now }: { quest: OwnQuest; now: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { conditionType, progress, target, state } = quest;
   const { icon, tone } = LOOKS[conditionType];
   const hasEnded = questPhase(quest, now) === 'ended';
@@ -52,14 +54,14 @@ export function QuestCard({ quest, now }: { quest: OwnQuest; now: number }): Rea
 
   return (
     <Card className={state === 'completed' ? 'border-accent-mid' : undefined}>
-      <View className="flex-row gap-3">
+      <View className={`gap-3 ${isCramped ? '' : 'flex-row'}`}>
         <View
           className="h-11 w-11 items-center justify-center rounded-full"
           style={{ backgroundColor: colors[tone].fill }}
         >
           <Icon name={icon} color={colors[tone].ink} />
         </View>
-        <View className="flex-1 gap-0.5">
+        <View className="shrink gap-0.5">
           <Text role="heading" className="font-bold">
             {quest.title}
           </Text>

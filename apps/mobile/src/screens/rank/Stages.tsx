@@ -36,7 +36,11 @@ export function Stages({ total }: { total: number }): ReactNode {
                     size={11}
                     color={isReached ? undefined : colors.quiet}
                   />
-                  <Text variant="meta" className={isReached ? 'font-bold text-accent' : undefined}>
+                  <Text
+                    variant="meta"
+                    maxFontSizeMultiplier={1.2}
+                    className={isReached ? 'font-bold text-accent' : undefined}
+                  >
                     {formatNumber(from)}
                   </Text>
                 </View>

@@ -13,11 +13,12 @@ import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { Button } from '@/components/ui/Button/Button';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Input } from '@/components/ui/Input/Input';
-import { Text } from '@/components/ui/Text/Text';
+import { BarText, Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
 import { useFavorites } from '@/src/hooks/useFavorites';
 import { useNow } from '@/src/hooks/useNow';
 import { usePosition } from '@/src/hooks/usePosition';
+import { useRomanize } from '@/src/hooks/useRomanize';
 import { useStores } from '@/src/hooks/useStores';
 import { useVouchers } from '@/src/hooks/useVouchers';
 import { SheetHeader } from './Sheet';
@@ -73,6 +74,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   const [lastUsed] = vouchersIn('used', useVouchers().query.data ?? [], useNow());
   const { favorites } = useFavorites();
   const clues = { favorites, position: usePosition().position, lastUsedId: lastUsed?.usedStoreId ?? null };
+  const romanize = useRomanize();
   const [typed, setTyped] = useState('');
   const [pickedId, setPickedId] = useState(initial?.id);
 
@@ -85,7 +87,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   }, [hasUnready, refetch]);
 
   const likely = likelyBranches(stores, clues);
-  const matches = searchStores([...new Set([...likely, ...stores])], typed);
+  const matches = searchStores([...new Set([...likely, ...stores])], typed, romanize);
   const wantedId = pickedId ?? likely.find((store) => store.acceptsVouchers)?.id;
   // What is handed over must be in sight, so a choice that the search hides does not count.
   const chosen = matches.find((store) => store.id === wantedId);
@@ -138,12 +140,14 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
         {matches.length > listed.length && <EmptyState message={t('redeem.searchForMore')} />}
       </ScrollView>
       <View className="border-t border-border px-4 py-3">
-        <Button
-          large
-          label={t('redeem.handOver')}
-          disabled={!chosen}
-          onPress={() => chosen && onHandOver(chosen)}
-        />
+        <BarText>
+          <Button
+            large
+            label={t('redeem.handOver')}
+            disabled={!chosen}
+            onPress={() => chosen && onHandOver(chosen)}
+          />
+        </BarText>
       </View>
     </>
   );

@@ -47,7 +47,7 @@ export function Keypad({ busy, disabled, onComplete }: Props): ReactNode {
       onPress={() => press(digit)}
       className={`${KEY} bg-page`}
     >
-      <Text variant="title" maxFontSizeMultiplier={1.4} className="font-semibold">
+      <Text variant="title" className="font-semibold">
         {digit}
       </Text>
     </Touchable>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
-import { Text } from '@/components/ui/Text/Text';
+import { BarText, Text } from '@/components/ui/Text/Text';
+import { useTextScale } from '@/lib/textScale';
 
 const TALLEST = 720;
 const WIDEST = 480;
@@ -33,14 +34,15 @@ function Backdrop(): ReactNode {
 
 /** One height for every step, so that nothing moves under a finger. Only its handle drags it. */
 export function Sheet({ onClose, children }: { onClose: () => void; children: ReactNode }): ReactNode {
-  const { height, width, fontScale } = useWindowDimensions();
+  const { height, width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      snapPoints={[Math.min(TALLEST * Math.max(1, fontScale) + bottom, height - top - 8)]}
+      snapPoints={[Math.min(TALLEST * Math.max(1, textScale) + bottom, height - top - 8)]}
       enableDynamicSizing={false}
       enablePanDownToClose
       enableContentPanningGesture={false}
@@ -72,10 +74,12 @@ export function SheetHeader({ title, leading, trailing }: HeaderProps): ReactNod
   return (
     <View className={`flex-row items-center pr-1 ${leading ? 'pl-1' : 'pl-4'}`}>
       {leading}
-      <Text role="heading" variant="subheading" className="flex-1">
-        {title}
-      </Text>
-      {trailing}
+      <BarText>
+        <Text role="heading" variant="subheading" className="flex-1">
+          {title}
+        </Text>
+        {trailing}
+      </BarText>
       <IconButton icon="x" label={t('common.close')} onPress={forceClose} />
     </View>
   );

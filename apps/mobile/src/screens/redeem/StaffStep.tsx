@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { Waves } from '@/components/atoms/Waves/Waves';
-import { Text } from '@/components/ui/Text/Text';
+import { BarText, Text } from '@/components/ui/Text/Text';
 import { announce } from '@/lib/announce';
 import { useFormat } from '@/lib/format';
 import { haptics } from '@/lib/haptics';
@@ -119,8 +119,11 @@ export function StaffStep({ voucher, branch, redemption, languageSwitch, onBack 
         trailing={languageSwitch}
       />
       <ScrollView contentContainerClassName="grow gap-2 px-4 pb-3">
-        <Terms {...{ voucher, branch }} />
-        <Prompt {...{ branch, redemption, isOnline }} />
+        {/* Staff read this part, and need the terms and the keypad in one view. */}
+        <BarText>
+          <Terms {...{ voucher, branch }} />
+          <Prompt {...{ branch, redemption, isOnline }} />
+        </BarText>
         <Keypad busy={isPending} disabled={!isOnline} onComplete={(pin) => void redeem(branch.id, pin)} />
       </ScrollView>
     </>

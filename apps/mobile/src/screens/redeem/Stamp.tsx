@@ -8,7 +8,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LabelledValue } from '@/components/atoms/LabelledValue/LabelledValue';
 import { Button } from '@/components/ui/Button/Button';
-import { Text } from '@/components/ui/Text/Text';
+import { BarText, Text } from '@/components/ui/Text/Text';
 import { announce } from '@/lib/announce';
 import { isWeb } from '@/lib/env';
 import { useFormat } from '@/lib/format';
@@ -37,7 +37,6 @@ function RunningClock({ now }: { now: number }): ReactNode {
         <Text
           role="timer"
           variant="display"
-          maxFontSizeMultiplier={1.4}
           className="text-red-ink"
           style={{ fontVariant: ['tabular-nums'] }}
         >
@@ -120,8 +119,10 @@ export function Stamp({ voucher, usedAt, verdict, now, languageSwitch, onClose }
         </View>
       </ScrollView>
       <View className="w-full max-w-[440px] flex-row gap-2 self-center px-4 pb-3 pt-1">
-        {languageSwitch}
-        <Button large variant="outline" className="flex-1" label={t('redeem.done')} onPress={onClose} />
+        <BarText>
+          {languageSwitch}
+          <Button large variant="outline" className="flex-1" label={t('redeem.done')} onPress={onClose} />
+        </BarText>
       </View>
     </View>
   );

@@ -37,7 +37,7 @@ export function RouletteScreen(): ReactNode {
     >
       <View className="items-center gap-2 overflow-hidden rounded-dialog px-2 pb-4 pt-3">
         <Waves />
-        <View className="min-h-9 justify-center">
+        <View className="min-h-9 w-full justify-center">
           {won ? (
             <Pop>
               <Text role="heading" variant="title" className="text-center" style={{ color: art.gold }}>
