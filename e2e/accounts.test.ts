@@ -39,7 +39,7 @@ test('a guest who tries to use a voucher registers, and keeps it and 15 points',
   await fillRegistration(page, newAddress());
   await expectAccessible(page);
   await button(page, 'Finish registering').click();
-  await sees(page, 'Welcome, <b>x</b>!');
+  await sees(page, 'Welcome, <b>x</b>! A ¥500 voucher is yours.');
   await button(page, 'Use at store').waitFor();
   expect(page.url()).toContain(voucher.id);
 
@@ -47,7 +47,7 @@ test('a guest who tries to use a voucher registers, and keeps it and 15 points',
   await openTab(page, 'Home');
   await balanceOnHome(page, 15);
   await openTab(page, 'Vouchers');
-  await sees(page, voucher.title);
+  await sees(page, 'Draw prize');
   await sees(page, /Welcome (gift|voucher)/i);
 });
 

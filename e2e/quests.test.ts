@@ -57,7 +57,7 @@ test('acceptance 11: a spin on the third day brings Claim, and claiming adds the
   ]);
   await balanceOnHome(page, spun);
 
-  await button(page, /^Quests/).click();
+  await button(page, 'Quests 1 active Claim 5 pt').click();
   await seesButton(page, 'Claim', { disabled: false });
   await expectAccessible(page);
   await button(page, 'Claim').click();
@@ -66,6 +66,7 @@ test('acceptance 11: a spin on the third day brings Claim, and claiming adds the
   expect(await button(page, 'Claim').count()).toBe(0);
   await button(page, 'Back').click();
   await balanceOnHome(page, spun + 5);
+  await button(page, 'Quests 1 active').waitFor();
 });
 
 test('a guest reads each kind of quest, and is invited to register', async () => {

@@ -63,7 +63,7 @@ test('five wrong PINs lock the sheet for ten minutes, through a restart and a re
   expect(page.viewportSize().height - lastKey.y - lastKey.height).toBeCloseTo(12, -1);
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
     await enter(page, WRONG_PIN);
-    await sees(page, `${left} left. Is this 新宿店?`);
+    await sees(page, `${left} left. Is the branch right?`);
     await inModal(page, 'PIN incorrect');
   }
   await expectAccessible(page);
@@ -134,9 +134,9 @@ test('the branch is the nearest favorite, else the last used or the nearest, els
   await page.getByRole('radio', { name: /準備中店/, disabled: true }).waitFor();
   await seesButton(page, 'Hand to staff', { disabled: true });
   await expectAccessible(page);
-  await page.getByRole('textbox').fill('よこはま');
+  await page.getByRole('textbox').fill('yokohama');
   await page.getByRole('radio', { name: /新宿店/ }).waitFor({ state: 'detached' });
-  await page.getByRole('radio', { name: /横浜店/ }).click();
+  await page.getByRole('radio', { name: /横浜店/, checked: true }).waitFor();
   await button(page, 'Hand to staff').click();
   await button(page, '日本語').click();
   await inModal(page, '店舗の暗証番号を入力');

@@ -2,6 +2,7 @@ import { playDraw } from '@loyalty/contract/draw';
 import { setDrawPaused } from '@loyalty/contract/office/draw';
 import { jst } from '@loyalty/rules/jst';
 import { expect, test } from 'vitest';
+import { voucherHolder } from '../apps/server/test/redemptions';
 import { signedIn } from './support/accounts';
 import { button, openTab, seesButton } from './support/app';
 import { sees, useStage } from './support/stage';
@@ -46,7 +47,14 @@ test("a new database's titles show in the reader's language, and head office's o
 
   const page = await open('/vouchers', signedIn(server, { token, ownerId }));
   await expect.poll(() => button(page, /Meal voucher/).count(), { timeout: 20_000 }).toBe(3);
+  expect(await button(page, /On bills of ¥2,000 or more/).count()).toBe(2);
   await openTab(page, 'Draw');
   await sees(page, '串5本券 · Valid 30 days');
   expect(await page.getByText('Meal voucher · Valid 30 days').count()).toBe(3);
+});
+
+test("a link to someone else's voucher leads back to one's own", async () => {
+  const page = await open(`/vouchers/${(await voucherHolder(server)).voucher.id}`);
+  await button(page, 'See your vouchers').click();
+  await sees(page, 'No vouchers to use yet');
 });

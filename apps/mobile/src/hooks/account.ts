@@ -5,9 +5,10 @@ import type {
   register,
   resetPassword,
 } from '@loyalty/contract/accounts';
+import { formatYen, type Language } from '@loyalty/rules/format';
 import { MINUTE_MS, toMs } from '@loyalty/rules/jst';
 import { onlineManager } from '@tanstack/react-query';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 import { isRefusal } from '@/api/Refusal';
 import { push } from '@/lib/push';
 import {
@@ -22,6 +23,7 @@ import {
   type Credentials,
 } from '@/src/services/account';
 import { fetchMe } from '@/src/services/me';
+import { fetchVouchers } from '@/src/services/vouchers';
 import { serverNow } from '@/src/state/clock';
 import { useRegistration } from '@/src/state/registration';
 import { currentOwner, saveMember, useSession } from '@/src/state/session';
@@ -33,6 +35,17 @@ import { updateMe } from './useMe';
 
 const CLOCK_SLACK_MS = MINUTE_MS;
 
+/** Names the gift only if there is one: an address that has had an account gets none. */
+async function welcome(nickname: string): Promise<string> {
+  const held = await fetchVouchers().catch(() => null);
+  const gift = held?.items.find(({ source }) => source === 'welcome');
+  if (!gift) return t('account.welcome', { nickname });
+  return t('account.welcomeGift', {
+    nickname,
+    value: formatYen(gift.faceValueYen, i18next.language as Language),
+  });
+}
+
 async function enter(session: MemberSession, isNew = false): Promise<void> {
   const { createdAt, nickname } = session.member;
   const { unansweredSince } = useRegistration.getState();
@@ -40,7 +53,7 @@ async function enter(session: MemberSession, isNew = false): Promise<void> {
     isNew || (unansweredSince !== null && toMs(createdAt) >= unansweredSince - CLOCK_SLACK_MS);
   await enterMember(session, { guestMerged });
   await useRegistration.setState({ unansweredSince: null });
-  notify(t(guestMerged ? 'account.welcome' : 'account.welcomeBack', { nickname }));
+  notify(guestMerged ? await welcome(nickname) : t('account.welcomeBack', { nickname }));
 }
 
 export const signIn = async (credentials: Credentials): Promise<void> => enter(await postSignIn(credentials));

@@ -10,8 +10,8 @@ import { queryClient } from './cache/queryClient';
 import { useKeyedAction } from './useKeyedAction';
 import { updateMe } from './useMe';
 
-export const useQuests = (): UseQueryResult<OwnQuest[]> =>
-  useQuery({ queryKey: cacheKeys.quests(useOwner()), queryFn: fetchQuests });
+export const useQuests = ({ enabled = true } = {}): UseQueryResult<OwnQuest[]> =>
+  useQuery({ queryKey: cacheKeys.quests(useOwner()), queryFn: fetchQuests, enabled });
 
 export function useClaim(id: string): { claim: () => Promise<void>; isPending: boolean } {
   const { run, isPending } = useKeyedAction({

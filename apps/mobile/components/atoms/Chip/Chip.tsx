@@ -21,7 +21,7 @@ interface Props {
 
 export function Chip({ label, selected, onPress, snug, role = 'radio' }: Props): ReactNode {
   return (
-    <Touchable role={role} aria-checked={selected} onPress={onPress} className="justify-center">
+    <Touchable role={role} aria-checked={selected} onPress={onPress} className="justify-center py-1">
       <View className={pillStyle({ selected, snug })}>
         <Text variant="label" className={selected ? 'font-semibold text-accent' : undefined}>
           {label}

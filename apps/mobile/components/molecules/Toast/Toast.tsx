@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
+import { MOST_GROWTH } from '@/components/ui/Text/Text.styles';
 
 const LOOKS = {
   success: { name: 'check-circle', color: colors.dot.on },
@@ -23,7 +24,7 @@ export function Toast({ message, kind }: { message: string; kind: keyof typeof L
       >
         <View className="flex-row items-center gap-2.5 rounded-button border border-border bg-tile px-4 py-3 shadow-md shadow-shade/10">
           <Icon {...LOOKS[kind]} size={18} />
-          <Text variant="label" className="shrink text-strong">
+          <Text variant="label" maxFontSizeMultiplier={MOST_GROWTH.bar} className="shrink text-strong">
             {message}
           </Text>
         </View>

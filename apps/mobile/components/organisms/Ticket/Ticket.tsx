@@ -46,7 +46,7 @@ export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode
       <View className="min-h-[116px] flex-row overflow-hidden rounded-card bg-surface">
         <Stub yen={voucher.faceValueYen} isSpent={isSpent} isSlim={isCramped} />
         <View className="flex-1 justify-center gap-0.5 rounded-r-card border-y border-r border-border py-3 pl-4 pr-3">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
             <Text variant="meta" className="font-semibold">
               {t(`vouchers.${voucher.source}`)}
             </Text>
@@ -63,6 +63,11 @@ export function Ticket({ voucher, now, ground = colors.page }: Props): ReactNode
             {format.yen(voucher.faceValueYen)}
           </Text>
           <Text variant="label">{ownTitle(voucher) ?? t('vouchers.kind')}</Text>
+          {!isSpent && voucher.minSpendYen && (
+            <Text variant="meta" className="font-semibold text-label">
+              {t('vouchers.minSpend', { amount: format.yen(voucher.minSpendYen) })}
+            </Text>
+          )}
           <Text variant="meta">
             {voucher.usedAt
               ? t('vouchers.usedOn', { when: format.dateTime(voucher.usedAt) })

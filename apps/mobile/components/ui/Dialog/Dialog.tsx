@@ -2,7 +2,8 @@ import { createModal } from '@gluestack-ui/core/modal/creator';
 import { Motion } from '@legendapp/motion';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../Text/Text';
+import { isWeb } from '@/lib/env';
+import { BarText, Text } from '../Text/Text';
 
 const Base = createModal({
   Root: View,
@@ -18,10 +19,12 @@ interface Props {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  /** Its buttons, which stay in view while the rest scrolls. */
+  actions: ReactNode;
   children: ReactNode;
 }
 
-export function Dialog({ isOpen, onClose, title, children }: Props): ReactNode {
+export function Dialog({ isOpen, onClose, title, actions, children }: Props): ReactNode {
   return (
     <Base
       isOpen={isOpen}
@@ -37,16 +40,22 @@ export function Dialog({ isOpen, onClose, title, children }: Props): ReactNode {
           transition={{ type: 'spring', damping: 18, stiffness: 260 }}
           style={{ flexShrink: 1 }}
         >
-          <ScrollView
-            className="rounded-dialog bg-surface"
-            contentContainerClassName="gap-4 p-6"
-            keyboardShouldPersistTaps="handled"
-          >
-            <Text role="heading" variant="subheading">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
+          <View className="shrink overflow-hidden rounded-dialog bg-surface">
+            <ScrollView
+              tabIndex={isWeb ? 0 : undefined}
+              className="web:outline-none"
+              contentContainerClassName="gap-4 px-6 pb-2 pt-6"
+              keyboardShouldPersistTaps="handled"
+            >
+              <Text role="heading" variant="subheading">
+                {title}
+              </Text>
+              {children}
+            </ScrollView>
+            <View className="flex-row flex-wrap gap-3 px-6 pb-6 pt-2">
+              <BarText>{actions}</BarText>
+            </View>
+          </View>
         </Motion.View>
       </Base.Content>
     </Base>

@@ -3,6 +3,7 @@ import { tva } from '@gluestack-ui/utils/nativewind-utils';
 import { colors } from '@loyalty/theme/tokens';
 import type { ReactNode, Ref } from 'react';
 import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { growthLimit } from '@/lib/textScale';
 import { Icon, type IconName } from '../Icon/Icon';
 
 const Base = createInput({ Root: View, Icon: View, Slot: Pressable, Input: TextInput });
@@ -36,6 +37,7 @@ export function Input({ label, invalid, icon, trailing, className, ref, ...props
         aria-label={label}
         placeholderTextColor={colors.quiet}
         className="min-h-touch min-w-0 flex-1 px-3 py-2 text-[1rem] text-strong web:outline-none"
+        style={props.maxFontSizeMultiplier ? growthLimit(props.maxFontSizeMultiplier) : undefined}
         {...props}
       />
       {trailing}

@@ -1,5 +1,5 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { growthLimit } from '@/lib/textScale';
 import { MOST_GROWTH, textStyle, type TextVariant } from './Text.styles';
 
@@ -30,7 +30,8 @@ export function Text({
       lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={most}
       className={textStyle({ variant, class: className })}
-      style={limit ? [style, limit] : style}
+      // Not an array: on the web, NativeWind would keep adding each render's classes to it.
+      style={limit ? StyleSheet.flatten([style, limit]) : style}
       {...level}
       {...props}
     />

@@ -31,6 +31,10 @@ export const account = {
     ja: 'ゲストで貯めたポイントとお食事券は、既存のアカウントには合算されません。この端末に残り、ログアウトすると再び表示されます。',
   },
   welcome: { en: 'Welcome, {{nickname}}!', ja: '{{nickname}}さん、ようこそ！' },
+  welcomeGift: {
+    en: 'Welcome, {{nickname}}! A {{value}} voucher is yours.',
+    ja: '{{nickname}}さん、ようこそ！入会特典の{{value}}券をお届けしました',
+  },
   welcomeBack: { en: 'Signed in as {{nickname}}', ja: '{{nickname}}さんでログインしました' },
 
   email: { en: 'Email', ja: 'メールアドレス' },
@@ -53,7 +57,7 @@ export const account = {
   nicknameHint: { en: 'What the app calls you', ja: 'アプリ内でのお名前です' },
   nicknameInvalid: { en: 'Use 1 to 20 characters', ja: '1〜20文字で入力してください' },
   birthMonth: { en: 'Birth month', ja: 'お誕生月' },
-  birthMonthHint: { en: 'For your voucher, once a year', ja: '年に1回、お祝い券をお届けします' },
+  birthMonthHint: { en: 'For your voucher, once a year', ja: '年に1回、お食事券をプレゼント' },
   birthMonthInvalid: { en: 'Choose your birth month', ja: 'お誕生月を選んでください' },
   birthYear: { en: 'Birth year (optional)', ja: '生まれ年（西暦・任意）' },
   birthYearHint: { en: 'Only kept in your profile', ja: 'プロフィールにのみ使用します' },

@@ -16,7 +16,7 @@ export const common = {
   loading: { en: 'Loading', ja: '読み込み中' },
   all: { en: 'All', ja: 'すべて' },
 
-  failed: { en: 'Something went wrong, try again', ja: 'エラーが発生しました。再度お試しください' },
+  failed: { en: 'Something went wrong, try again', ja: 'エラーが発生しました。\nもう一度お試しください' },
   loadFailed: { en: "Couldn't load this", ja: '読み込めませんでした' },
   loadOffline: { en: 'Connect to load this', ja: '通信できる場所で表示してください' },
   offline: {

@@ -15,6 +15,7 @@ export const home = {
   },
   quests: { en: 'Quests', ja: 'クエスト' },
   questsActive: { en: '{{count}} active', ja: '{{count}}件 開催中' },
+  toClaim: { en: 'Claim {{points}} pt', ja: '未受取 {{points}} pt' },
   usableVouchers: { en: 'Your vouchers', ja: '使えるお食事券' },
   voucherCount: { en: '{{count}} usable', ja: '{{count}}枚' },
   latestNews: { en: 'Latest news', ja: '最新のお知らせ' },

@@ -8,7 +8,7 @@ export const myPage = {
   inviteTitle: { en: "You're browsing as a guest", ja: 'ゲストとしてご利用中です' },
   inviteLead: { en: 'Membership is free.', ja: '会員登録（無料）で、もっとお得に。' },
   inviteVouchers: { en: 'Use your vouchers in store', ja: 'お食事券を店舗で使える' },
-  inviteGifts: { en: 'Welcome and birthday vouchers', ja: '初回入会とお誕生月にお祝い券' },
+  inviteGifts: { en: 'Welcome and birthday vouchers', ja: '入会時とお誕生月にお食事券' },
   inviteRank: { en: 'Quests and a growing mascot', ja: 'クエストとマスコット育成' },
   inviteSafe: { en: 'Keep it all on a new phone', ja: '機種変更してもデータそのまま' },
 

@@ -9,7 +9,7 @@ export const points = {
 
   notUpdated: {
     en: "Couldn't update your points. Try again",
-    ja: 'ポイントを更新できませんでした。タップして再読み込み',
+    ja: '残高を更新できません。タップで再試行',
   },
 
   history: { en: 'Point history', ja: 'ポイント履歴' },

@@ -15,7 +15,7 @@ export const privacy = {
   member: { en: 'For members', ja: '会員の方' },
   memberText: {
     en: 'Your email address signs you in and receives your codes. Your birth month sets your birthday voucher. We also keep your nickname, birth year if you give it, notification settings, quests, scanned receipts, and where you used vouchers. Head office can look these up to help you. Your password is kept only in a form that cannot be read back.',
-    ja: 'メールアドレスはログインと確認コードの送信に、お誕生月はお祝い券の発行に使用します。このほか、ニックネーム、生まれ年（任意）、通知設定、クエストの進捗、登録したレシート、お食事券の利用店舗を保存し、お問い合わせ対応のために本部が確認することがあります。パスワードは復元できない形で保存します。',
+    ja: 'メールアドレスはログインと確認コードの送信に、お誕生月はお誕生月特典の発行に使用します。このほか、ニックネーム、生まれ年（任意）、通知設定、クエストの進捗、登録したレシート、お食事券の利用店舗を保存し、お問い合わせ対応のために本部が確認することがあります。パスワードは復元できない形で保存します。',
   },
   device: { en: 'Location and camera', ja: '位置情報とカメラ' },
   deviceText: {

@@ -1,12 +1,12 @@
 import type { Strings } from '../languages';
 
 export const quests = {
-  lead: { en: 'Clear quests, earn points', ja: 'クリアしてポイントをもらおう' },
+  lead: { en: 'Clear quests, earn points', ja: 'クリアして\nポイントをもらおう' },
   none: { en: 'No quests right now', ja: '現在開催中のクエストはありません' },
   connect: { en: "You're offline. Connect to claim", ja: 'オフラインです。受け取りには通信が必要です' },
 
-  spinDays_one: { en: 'Spin the roulette once', ja: 'ルーレットを{{target}}日まわす' },
-  spinDays_other: { en: 'Spin the roulette on {{target}} days', ja: 'ルーレットを{{target}}日まわす' },
+  spinDays_one: { en: 'Spin the roulette once', ja: 'ルーレットを{{target}}日回す' },
+  spinDays_other: { en: 'Spin the roulette on {{target}} days', ja: 'ルーレットを{{target}}日回す' },
   draws_one: { en: 'Play the draw once', ja: '抽選に{{target}}回挑戦する' },
   draws_other: { en: 'Play the draw {{target}} times', ja: '抽選に{{target}}回挑戦する' },
   skewers_one: { en: 'Eat a skewer and scan the receipt', ja: '串を{{target}}本食べてレシートを登録する' },

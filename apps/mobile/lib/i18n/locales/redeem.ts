@@ -14,10 +14,10 @@ export const redeem = {
   erase: { en: 'Delete the last digit', ja: '1文字消す' },
   sending: { en: 'Checking…', ja: '確認中…' },
   wrongPin: { en: 'PIN incorrect', ja: '暗証番号が違います' },
-  triesLeft_one: { en: '1 try left. Is this {{branch}}?', ja: 'あと1回。店舗は{{branch}}ですか？' },
+  triesLeft_one: { en: '1 try left. Is the branch right?', ja: 'あと1回。店舗は合っていますか？' },
   triesLeft_other: {
-    en: '{{count}} tries left. Is this {{branch}}?',
-    ja: 'あと{{count}}回。店舗は{{branch}}ですか？',
+    en: '{{count}} tries left. Is the branch right?',
+    ja: 'あと{{count}}回。店舗は合っていますか？',
   },
   notReady: { en: "This branch can't take vouchers", ja: 'この店舗では利用できません' },
   notUsed: { en: 'The voucher was not used', ja: 'お食事券は使用されていません' },

@@ -78,11 +78,11 @@ export const stores = {
   reserve: { en: 'Reserve', ja: '予約する' },
   reserveByPhone: { en: 'Reserve by phone', ja: 'お電話でのご予約' },
   phoneOnly: {
-    en: 'This branch takes reservations by phone: {{phone}}',
+    en: 'This branch takes reservations by phone:\n{{phone}}',
     ja: 'この店舗のご予約はお電話で承ります。\n{{phone}}',
   },
   phoneWhileOffline: {
-    en: "You're offline, but you can call the branch: {{phone}}",
+    en: "You're offline, but you can call the branch:\n{{phone}}",
     ja: 'オフラインのため予約ページを開けません。お電話でもご予約いただけます。\n{{phone}}',
   },
   walkIn: {

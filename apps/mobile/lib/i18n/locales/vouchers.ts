@@ -9,6 +9,8 @@ export const vouchers = {
   noUsable: { en: 'No vouchers to use yet', ja: '使えるお食事券はまだありません' },
   noUsed: { en: 'No used vouchers', ja: '使用済みのお食事券はありません' },
   noExpired: { en: 'No expired vouchers', ja: '期限切れのお食事券はありません' },
+  notYours: { en: "We couldn't find this voucher among yours", ja: 'このお食事券は見つかりません' },
+  seeAll: { en: 'See your vouchers', ja: 'お食事券の一覧へ' },
   winOne: { en: 'Win one in the draw', ja: '抽選で当てる' },
 
   draw: { en: 'Draw prize', ja: '抽選の賞品' },

@@ -14,7 +14,6 @@ import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
 import { Button } from '@/components/ui/Button/Button';
 import { Skeleton } from '@/components/ui/Skeleton/Skeleton';
-import { Text } from '@/components/ui/Text/Text';
 import { haptics } from '@/lib/haptics';
 import { wantsShow } from '@/lib/motion';
 import { useDrawTable, usePlay } from '@/src/hooks/useDraw';
@@ -25,6 +24,7 @@ import { StalePointsNotice } from '../points/StalePointsNotice';
 import { DrawBanner } from './DrawBanner';
 import { PrizeList } from './PrizeList';
 import { Reveal } from './Reveal';
+import { Shortfall } from './Shortfall';
 
 export function DrawScreen(): ReactNode {
   const { t } = useTranslation();
@@ -60,11 +60,7 @@ export function DrawScreen(): ReactNode {
   ) : (
     <>
       {table.data?.paused && <Notice icon="pause-circle" message={t('draw.paused')} />}
-      {missing > 0 && (
-        <Text variant="label" className="text-center">
-          {t('points.untilDraw', { count: missing })}
-        </Text>
-      )}
+      {missing > 0 && <Shortfall missing={missing} />}
       <Button
         large
         label={t('draw.play')}

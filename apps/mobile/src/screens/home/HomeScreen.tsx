@@ -21,6 +21,7 @@ import { SpinButton } from '../roulette/SpinButton';
 import { ExpiryNotice } from './ExpiryNotice';
 import { LatestNews } from './LatestNews';
 import { PointsCard } from './PointsCard';
+import { QuestBadges } from './QuestBadges';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -41,12 +42,12 @@ export function HomeScreen(): ReactNode {
     <ScreenFrame {...refresh}>
       {!isOnline && hasSpun && <OfflineBanner />}
       <StalePointsNotice />
-      <PointsCard balance={balance} member={me?.member} hasSpun={hasSpun} />
+      <PointsCard balance={balance} member={isMember ? me?.member : null} hasSpun={hasSpun} />
       <Card
         icon="sun"
         title={t('roulette.title')}
         aside={
-          week.streak > 0 && (
+          week.streak > 1 && (
             <Badge tone="amber" icon="zap" label={t('roulette.streak', { count: week.streak })} />
           )
         }
@@ -63,14 +64,7 @@ export function HomeScreen(): ReactNode {
         <ListRow
           icon="flag"
           title={t('home.quests')}
-          trailing={
-            me && (
-              <Badge
-                tone={me.activeQuestCount ? 'teal' : undefined}
-                label={t('home.questsActive', { count: me.activeQuestCount })}
-              />
-            )
-          }
+          trailing={me && <QuestBadges activeCount={me.activeQuestCount} now={now} />}
           onPress={() => navigation.navigate('Quests')}
         />
         <ListRow

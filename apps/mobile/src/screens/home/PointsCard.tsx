@@ -1,3 +1,4 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { Member } from '@loyalty/contract/owner';
 import { colors } from '@loyalty/theme/tokens';
 import { useNavigation } from '@react-navigation/native';
@@ -17,6 +18,7 @@ import { useIsCramped } from '@/lib/cramped';
 
 interface Props {
   balance: number | undefined;
+  /** Undefined while a member's record has not loaded. Null for a guest. */
   member: Member | null | undefined;
   hasSpun: boolean;
 }
@@ -31,7 +33,7 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
 
   return (
     <View className="overflow-hidden rounded-dialog">
-      <View className={`gap-2 px-4 py-3 ${isCramped ? '' : 'flex-row items-center'}`}>
+      <View className={`gap-2 px-4 pb-3 pt-4 ${isCramped ? '' : 'flex-row items-center'}`}>
         <Waves />
         <View className={`gap-2 ${isCramped ? '' : 'flex-1'}`}>
           <Text numberOfLines={2} className="font-bold text-surface">
@@ -57,7 +59,9 @@ export function PointsCard({ balance, member, hasSpun }: Props): ReactNode {
         <Touchable
           aria-label={t('home.openRank', { name })}
           onPress={() => navigation.navigate('Rank')}
-          className={`items-center ${isCramped ? '' : 'max-w-[50%]'}`}
+          aria-hidden={member === undefined}
+          disabled={member === undefined}
+          className={cn('items-center', !isCramped && 'max-w-[50%]', member === undefined && 'opacity-0')}
         >
           <MascotMoon stage={stage} size={moon} mood={hasSpun ? 'joy' : 'smile'} />
           <Badge tone="purple" label={name} className="-mt-2 self-center" />

@@ -21,10 +21,12 @@ export function MyPageScreen(): ReactNode {
   const navigation = useNavigation();
   const isMember = useIsMember();
   const isOnline = useIsOnline();
+  const refresh = useRefresh();
   const me = useMe();
   const member = me.data?.member;
   return (
-    <ScreenFrame {...useRefresh()} header={!isOnline && <OfflineBanner />}>
+    // Signing in or out starts the page from its top.
+    <ScreenFrame key={String(isMember)} {...refresh} header={!isOnline && member && <OfflineBanner />}>
       {isMember ? (
         <Loaded query={me} skeleton={<SkeletonRows count={3} />}>
           {() => member && <MemberCard member={member} onEdit={() => navigation.navigate('EditProfile')} />}

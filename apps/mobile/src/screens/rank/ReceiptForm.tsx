@@ -77,6 +77,8 @@ export function ReceiptForm({ onAdded }: { onAdded: (outcome: ScanOutcome) => vo
           error={error}
           value={typed}
           placeholder={groupedCode('0'.repeat(RECEIPT_CODE_DIGITS))}
+          // All sixteen digits stay in view, to be checked against the paper.
+          maxFontSizeMultiplier={1.3}
           inputMode="numeric"
           autoComplete="off"
           returnKeyType="done"

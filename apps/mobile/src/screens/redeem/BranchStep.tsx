@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
+import { Notice } from '@/components/atoms/Notice/Notice';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { Button } from '@/components/ui/Button/Button';
 import { Icon } from '@/components/ui/Icon/Icon';
@@ -17,7 +18,7 @@ import { BarText, Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
 import { useFavorites } from '@/src/hooks/useFavorites';
 import { useNow } from '@/src/hooks/useNow';
-import { usePosition } from '@/src/hooks/usePosition';
+import { locate, usePosition } from '@/src/hooks/usePosition';
 import { useRomanize } from '@/src/hooks/useRomanize';
 import { useStores } from '@/src/hooks/useStores';
 import { useVouchers } from '@/src/hooks/useVouchers';
@@ -73,7 +74,8 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   const directory = useStores();
   const [lastUsed] = vouchersIn('used', useVouchers().query.data ?? [], useNow());
   const { favorites } = useFavorites();
-  const clues = { favorites, position: usePosition().position, lastUsedId: lastUsed?.usedStoreId ?? null };
+  const { position, obstacle } = usePosition();
+  const clues = { favorites, position, lastUsedId: lastUsed?.usedStoreId ?? null };
   const romanize = useRomanize();
   const [typed, setTyped] = useState('');
   const [pickedId, setPickedId] = useState(initial?.id);
@@ -90,7 +92,9 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   const matches = searchStores([...new Set([...likely, ...stores])], typed, romanize);
   const wantedId = pickedId ?? likely.find((store) => store.acceptsVouchers)?.id;
   // What is handed over must be in sight, so a choice that the search hides does not count.
-  const chosen = matches.find((store) => store.id === wantedId);
+  const chosen = matches.find(
+    (store) => store.acceptsVouchers && (store.id === wantedId || (typed !== '' && matches.length === 1)),
+  );
   const firstRows = matches.slice(0, MOST_LISTED);
   const listed = chosen && !firstRows.includes(chosen) ? [chosen, ...firstRows] : firstRows;
 
@@ -119,6 +123,13 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
       >
+        {obstacle === 'askable' && typed === '' && (
+          <Notice
+            icon="navigation"
+            message={t('stores.enableLocation')}
+            onPress={() => void locate({ mayPrompt: true })}
+          />
+        )}
         <Loaded query={directory}>
           {() =>
             listed.length === 0 ? (

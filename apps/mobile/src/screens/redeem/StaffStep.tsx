@@ -35,7 +35,7 @@ function Terms({ voucher, branch }: Pick<Props, 'voucher' | 'branch'>): ReactNod
         {branch.name}
       </Text>
       <Text
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         className="text-center text-5xl font-extrabold leading-tight text-surface"
       >
         {format.yen(faceValueYen)}
@@ -50,11 +50,7 @@ function Terms({ voucher, branch }: Pick<Props, 'voucher' | 'branch'>): ReactNod
   );
 }
 
-function Prompt({
-  branch,
-  redemption,
-  isOnline,
-}: Pick<Props, 'branch' | 'redemption'> & { isOnline: boolean }): ReactNode {
+function Prompt({ redemption, isOnline }: Pick<Props, 'redemption'> & { isOnline: boolean }): ReactNode {
   const { t } = useTranslation();
   const { verdict, isPending } = redemption;
 
@@ -63,10 +59,7 @@ function Prompt({
     if (verdict?.kind === 'notReady') return [t('redeem.notReady'), t('redeem.notUsed')];
     if (verdict?.kind === 'stillUsable') return [t('redeem.notUsed'), t('redeem.stillUsable')];
     if (verdict?.kind !== 'wrongPin' || verdict.attemptsLeft === 0) return null;
-    return [
-      t('redeem.wrongPin'),
-      t('redeem.triesLeft', { count: verdict.attemptsLeft, branch: branch.name }),
-    ];
+    return [t('redeem.wrongPin'), t('redeem.triesLeft', { count: verdict.attemptsLeft })];
   }
 
   const problem = problemNow();
@@ -122,7 +115,7 @@ export function StaffStep({ voucher, branch, redemption, languageSwitch, onBack 
         {/* Staff read this part, and need the terms and the keypad in one view. */}
         <BarText>
           <Terms {...{ voucher, branch }} />
-          <Prompt {...{ branch, redemption, isOnline }} />
+          <Prompt {...{ redemption, isOnline }} />
         </BarText>
         <Keypad busy={isPending} disabled={!isOnline} onComplete={(pin) => void redeem(branch.id, pin)} />
       </ScrollView>

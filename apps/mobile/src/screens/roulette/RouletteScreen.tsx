@@ -12,6 +12,7 @@ import { Wheel } from '@/components/organisms/Wheel/Wheel';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
 import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
+import { useTextScale } from '@/lib/textScale';
 import { BalanceCard } from './BalanceCard';
 import { SpinButton } from './SpinButton';
 import { useWheelShow } from './useWheelShow';
@@ -21,8 +22,9 @@ export function RouletteScreen(): ReactNode {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const { week, balance, won, motion, isTurning, celebrates, start } = useWheelShow();
+  const textScale = useTextScale();
   const gained = celebrates && won ? won.points : 0;
-  const size = Math.max(200, Math.min(width - 64, height - 370, 340));
+  const size = Math.max(200, Math.min(width - 64, height - 390, 340));
 
   return (
     <ScreenFrame
@@ -37,15 +39,22 @@ export function RouletteScreen(): ReactNode {
     >
       <View className="items-center gap-2 overflow-hidden rounded-dialog px-2 pb-4 pt-3">
         <Waves />
-        <View className="min-h-9 w-full justify-center">
+        {/* Room for the longest of its lines, so that the wheel stays put. */}
+        <View className="w-full justify-center" style={{ minHeight: textScale > 1 ? 68 : 36 }}>
           {won ? (
             <Pop>
-              <Text role="heading" variant="title" className="text-center" style={{ color: art.gold }}>
+              <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.1}
+                className="text-center"
+                style={{ color: art.gold }}
+              >
                 {t('roulette.won', { count: won.points })}
               </Text>
             </Pop>
           ) : (
-            <Text className="text-center font-bold text-surface">
+            <Text maxFontSizeMultiplier={1.4} className="text-center font-bold text-surface">
               {t(isTurning ? 'roulette.spinning' : 'roulette.lead')}
             </Text>
           )}

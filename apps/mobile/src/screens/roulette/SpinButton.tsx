@@ -8,12 +8,13 @@ import { countdown } from '@/lib/format';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 
-function NextSpin(): ReactNode {
+/** It has a line before the spin too, so that the button stays where it was pressed. */
+function NextSpin({ isUsed }: { isUsed: boolean }): ReactNode {
   const { t } = useTranslation();
-  const now = useNow(1000);
+  const now = useNow(isUsed ? 1000 : undefined);
   return (
     <Text variant="meta" className="text-center" style={{ fontVariant: ['tabular-nums'] }}>
-      {t('roulette.nextIn', { time: countdown(nextJstMidnight(now) - now) })}
+      {isUsed ? t('roulette.nextIn', { time: countdown(nextJstMidnight(now) - now) }) : t('roulette.renews')}
     </Text>
   );
 }
@@ -40,7 +41,7 @@ export function SpinButton({ label, isUsed, busy, onPress }: Props): ReactNode {
         busy={busy}
         onPress={onPress}
       />
-      {isUsed && <NextSpin />}
+      <NextSpin key={String(isUsed)} isUsed={isUsed} />
     </>
   );
 }

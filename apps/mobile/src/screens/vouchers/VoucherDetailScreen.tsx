@@ -2,6 +2,8 @@ import { voucherStateAt } from '@loyalty/rules/voucher';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '@/api/Refusal';
+import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { Notice } from '@/components/atoms/Notice/Notice';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
@@ -40,6 +42,20 @@ function VoucherDetail({ id }: { id: string }): ReactNode {
   function close(): void {
     setIsOpen(false);
     redemption.dismiss();
+  }
+
+  if (isRefusal(query.error, 'NOT_FOUND', 'INVALID_INPUT')) {
+    return (
+      <ScreenFrame>
+        <EmptyState message={t('vouchers.notYours')}>
+          <Button
+            variant="outline"
+            label={t('vouchers.seeAll')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Vouchers' }, { pop: true })}
+          />
+        </EmptyState>
+      </ScreenFrame>
+    );
   }
 
   const footer = {

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip/Chip';
 import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
+import { Mascot } from '@/components/atoms/Mascot/Mascot';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { PageFooter } from '@/components/organisms/PageFooter/PageFooter';
@@ -47,7 +48,7 @@ export function VouchersScreen(): ReactNode {
 
   const header = (
     <>
-      {!isOnline && <OfflineBanner />}
+      {!isOnline && query.data && <OfflineBanner />}
       <View role="radiogroup" aria-label={t('common.tabVouchers')} className="flex-row flex-wrap gap-x-2">
         {VOUCHER_STATES.map((state) => (
           <Chip
@@ -70,7 +71,7 @@ export function VouchersScreen(): ReactNode {
     >
       {() =>
         !hasMore && (
-          <EmptyState message={t(EMPTY[group])}>
+          <EmptyState art={<Mascot stage={2} size={128} mood="sleep" />} message={t(EMPTY[group])}>
             {group === 'usable' && (
               <Button
                 variant="outline"
