@@ -121,6 +121,16 @@ test("the stamp's clock runs for two minutes, and then it reads as used earlier"
   await expectAccessible(page);
 });
 
+test('a member who has never been asked for location can allow it from the sheet', async () => {
+  const page = await phoneOf(await voucherHolder(server), { geolocation: IN_YOKOHAMA.geolocation });
+  await button(page, 'Use at store').click();
+  const banner = button(page, 'Enable location to sort by distance');
+  await banner.waitFor();
+  await page.context().grantPermissions(['geolocation']);
+  await banner.click();
+  await page.getByRole('radio', { name: /横浜店/, checked: true }).waitFor();
+});
+
 test('the branch is the nearest favorite, else the last used or the nearest, else a search', async () => {
   const holder = await voucherHolder(server, { wins: 1 });
   async function defaultIs(name, device) {

@@ -24,7 +24,10 @@ export async function fillRegistration(page: Page, email: string) {
 }
 
 /** For a new device that the member is already signed in on. */
-export function signedIn({ origin }: { origin: string }, { ownerId, token }) {
+export function signedIn(
+  { origin }: { origin: string },
+  { ownerId, token }: { ownerId: string; token: string },
+) {
   const localStorage = [
     { name: 'memberId', value: ownerId },
     { name: 'memberToken', value: token },

@@ -28,13 +28,13 @@ export function formatDay(instant: Instant, language: Language): string {
 }
 
 /** 2027年1月6日(水), or Wed, Jan 6, 2027. */
-export function formatDate(instant: Instant, language: Language): string {
+function formatDate(instant: Instant, language: Language): string {
   const year = jst(instant).year();
   const day = formatDay(instant, language);
   return language === 'ja' ? `${year}年${day}` : `${day}, ${year}`;
 }
 
-export const formatDateTime = (instant: Instant, language: Language): string =>
+const formatDateTime = (instant: Instant, language: Language): string =>
   `${formatDate(instant, language)} ${formatTime(instant)}`;
 
 /** 1月, or Jan. 1 is January. */

@@ -12,7 +12,7 @@ export const colors = {
   divider: '#F3F4F6',
   danger: '#DC2626',
   shade: '#000000',
-  dot: { on: '#1D9E75', off: '#E24B4A' },
+  dot: { on: '#1D9E75' },
   green: { fill: '#EAF3DE', ink: '#27500A' },
   amber: { fill: '#FAEEDA', ink: '#633806' },
   red: { fill: '#FCEBEB', ink: '#791F1F' },

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/atoms/Card/Card';
 import { LabelledValue } from '@/components/atoms/LabelledValue/LabelledValue';
-import { SkeletonRows } from '@/components/molecules/SkeletonRows/SkeletonRows';
 import { VoucherConditions } from '@/components/molecules/VoucherConditions/VoucherConditions';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
 import { Text } from '@/components/ui/Text/Text';
 import { useDrawTable } from '@/src/hooks/useDraw';
-import { useMe } from '@/src/hooks/useMe';
+import { ChainCard } from '../ChainCard';
 import { percent, PrizeList } from './PrizeList';
 
 const ROULETTE_ODDS = [...new Set(SEGMENT_POINTS)].map((points) => ({
@@ -20,18 +19,10 @@ const ROULETTE_ODDS = [...new Set(SEGMENT_POINTS)].map((points) => ({
 
 export function DrawRulesScreen(): ReactNode {
   const { t } = useTranslation();
-  const me = useMe();
   const table = useDrawTable();
   return (
     <ScreenFrame>
-      <Loaded query={me} skeleton={<SkeletonRows count={2} />}>
-        {({ chain }) => (
-          <Card icon="award" title={t('draw.sponsor')}>
-            <Text variant="paragraph">{t('draw.sponsorText', { chain: chain.name })}</Text>
-            {chain.contact !== '' && <LabelledValue label={t('draw.contact')} value={chain.contact} />}
-          </Card>
-        )}
-      </Loaded>
+      <ChainCard icon="award" topic="draw.sponsor" />
       <Card icon="gift" title={t('draw.entering')}>
         <Text variant="paragraph">{t('draw.enteringText', { cost: table.data?.cost ?? DRAW_COST })}</Text>
         <Text variant="paragraph">{t('draw.oddsText')}</Text>

@@ -1,16 +1,14 @@
 import type { NewsItem } from '@loyalty/contract/news';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
-import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNewsItem } from '@/src/hooks/useNews';
+import { DeadLink } from '../DeadLink';
 import type { ScreenProps } from '../routes';
 import { CARD_RATIO, NewsByline, NewsPicture } from './parts';
 
@@ -39,7 +37,6 @@ function Article({ item }: { item: NewsItem }): ReactNode {
 
 export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const query = useNewsItem(route.params.id);
   return (
@@ -49,13 +46,7 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactNod
           item ? (
             <Article key={item.id} item={item} />
           ) : (
-            <EmptyState message={t('news.gone')}>
-              <Button
-                variant="outline"
-                label={t('news.seeAll')}
-                onPress={() => navigation.navigate('Tabs', { screen: 'News' }, { pop: true })}
-              />
-            </EmptyState>
+            <DeadLink message={t('news.gone')} tab="News" label={t('news.seeAll')} />
           )
         }
       </Loaded>

@@ -10,10 +10,10 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
 import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { Notice } from '@/components/atoms/Notice/Notice';
+import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { Button } from '@/components/ui/Button/Button';
 import { Icon } from '@/components/ui/Icon/Icon';
-import { Input } from '@/components/ui/Input/Input';
 import { BarText, Text } from '@/components/ui/Text/Text';
 import { Touchable } from '@/components/ui/Touchable/Touchable';
 import { useFavorites } from '@/src/hooks/useFavorites';
@@ -106,18 +106,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   return (
     <>
       <SheetHeader title={t('redeem.whichBranch')} />
-      <Input
-        label={t('stores.search')}
-        placeholder={t('stores.search')}
-        icon="search"
-        className="mx-4 mb-3 mt-1"
-        value={typed}
-        onChangeText={setTyped}
-        maxLength={100}
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoComplete="off"
-      />
+      <SearchBox className="mx-4 mb-3 mt-1" typed={typed} onType={setTyped} />
       <ScrollView
         contentContainerClassName="gap-3 px-4 pb-4"
         keyboardShouldPersistTaps="handled"

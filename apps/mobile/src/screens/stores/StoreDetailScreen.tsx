@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { Notice } from '@/components/atoms/Notice/Notice';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
-import { Button } from '@/components/ui/Button/Button';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 import { useRefresh } from '@/src/hooks/useRefresh';
 import { useStores } from '@/src/hooks/useStores';
+import { DeadLink } from '../DeadLink';
 import type { ScreenProps } from '../routes';
 import { HoursCards } from './HoursCards';
 import { ReserveButton } from './ReserveButton';
@@ -18,7 +16,6 @@ import { StoreSummary } from './StoreSummary';
 
 export function StoreDetailScreen({ route }: ScreenProps<'StoreDetail'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const refresh = useRefresh();
   const now = useNow();
@@ -41,15 +38,7 @@ export function StoreDetailScreen({ route }: ScreenProps<'StoreDetail'>): ReactN
   return (
     <ScreenFrame {...refresh}>
       <Loaded query={{ data: freshData, isError, isPaused, refetch }}>
-        {() => (
-          <EmptyState message={t('stores.gone')}>
-            <Button
-              variant="outline"
-              label={t('stores.showAll')}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Stores' }, { pop: true })}
-            />
-          </EmptyState>
-        )}
+        {() => <DeadLink message={t('stores.gone')} tab="Stores" label={t('stores.showAll')} />}
       </Loaded>
     </ScreenFrame>
   );

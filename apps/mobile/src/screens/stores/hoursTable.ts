@@ -18,7 +18,7 @@ export interface HoursLine {
   mark: 'today' | 'lastNight' | null;
 }
 
-export interface HoursTable {
+interface HoursTable {
   regular: (HoursLine & { rule: number | 'holiday' | 'holidayEve' })[];
   /** Dates in a row with the same hours share a line. */
   special: (HoursLine & { from: JstDate; to: JstDate })[];

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRefusal } from '@/api/Refusal';
-import { EmptyState } from '@/components/atoms/EmptyState/EmptyState';
 import { Notice } from '@/components/atoms/Notice/Notice';
 import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Loaded } from '@/components/organisms/Loaded/Loaded';
@@ -14,6 +13,7 @@ import { useNow } from '@/src/hooks/useNow';
 import { useRedemption } from '@/src/hooks/useRedemption';
 import { useVoucher } from '@/src/hooks/useVouchers';
 import { useIsMember } from '@/src/state/session';
+import { DeadLink } from '../DeadLink';
 import { RedeemModal } from '../redeem/RedeemModal';
 import type { ScreenProps } from '../routes';
 import { VoucherFacts } from './VoucherFacts';
@@ -47,13 +47,7 @@ function VoucherDetail({ id }: { id: string }): ReactNode {
   if (isRefusal(query.error, 'NOT_FOUND', 'INVALID_INPUT')) {
     return (
       <ScreenFrame>
-        <EmptyState message={t('vouchers.notYours')}>
-          <Button
-            variant="outline"
-            label={t('vouchers.seeAll')}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Vouchers' }, { pop: true })}
-          />
-        </EmptyState>
+        <DeadLink message={t('vouchers.notYours')} tab="Vouchers" label={t('vouchers.seeAll')} />
       </ScreenFrame>
     );
   }
