@@ -56,8 +56,10 @@ test('a screen reader hears the result with no show, and the spin is back after 
   await server.setTime('2027-01-07T00:01:00+09:00');
   await relaunch();
   await screen.findByRole('button', { name: "Spin today's roulette", disabled: false });
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
   await tap("Spin today's roulette");
   await tap('Spin');
+  await screen.findByText(/^You won/);
   await screen.findByText('2-day streak', { includeHiddenElements: true });
 });
 

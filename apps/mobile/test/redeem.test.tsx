@@ -54,7 +54,7 @@ test('five wrong PINs lock the sheet, which stays locked after a restart', async
   await handOver();
   for (const left of [4, 3, 2, 1]) {
     await enter('9999');
-    await screen.findByText(new RegExp(`^${left} tr.+ left. Is this 新宿店`));
+    await screen.findByText(new RegExp(`^${left} tr.+ left. Is the branch right`));
   }
   await enter('9999');
   await screen.findByText('Locked after 5 wrong PINs');

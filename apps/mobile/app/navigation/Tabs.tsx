@@ -29,9 +29,13 @@ function RefreshButton(): ReactNode {
   );
 }
 
+function ChainName(): ReactNode {
+  const { t } = useTranslation();
+  return <HeaderTitle large title={useMe().data?.chain.name ?? t('common.tabHome')} />;
+}
+
 export function Tabs(): ReactNode {
   const { t } = useTranslation();
-  const chainName = useMe().data?.chain.name;
   const insets = useSafeAreaInsets();
   // The tab bar already stands clear of the home bar.
   const insetsAboveBar = { ...insets, bottom: 0 };
@@ -44,7 +48,6 @@ export function Tabs(): ReactNode {
       )}
       screenOptions={{
         headerTitleAlign: 'left',
-        headerTitle: ({ children }) => <HeaderTitle large title={children} />,
         headerRight: isWeb ? () => <RefreshButton /> : undefined,
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
@@ -66,8 +69,8 @@ export function Tabs(): ReactNode {
           name={name as keyof TabParams}
           component={screen}
           options={{
-            title: (name === 'Home' && chainName) || t(title),
-            tabBarLabel: t(title),
+            title: t(title),
+            headerTitle: () => (name === 'Home' ? <ChainName /> : <HeaderTitle large title={t(title)} />),
             tabBarAccessibilityLabel: t(title),
             tabBarIcon: ({ color, focused }) => (
               <View

@@ -9,7 +9,7 @@ import { Icon, type IconName } from '../Icon/Icon';
 const Base = createInput({ Root: View, Icon: View, Slot: Pressable, Input: TextInput });
 
 const frameStyle = tva({
-  base: 'flex-row items-center rounded-field border border-border bg-field data-[focus=true]:border-accent',
+  base: 'min-h-touch flex-row items-center rounded-field border border-border bg-field data-[focus=true]:border-accent',
   variants: { invalid: { true: 'border-danger data-[focus=true]:border-danger' } },
 });
 
@@ -36,7 +36,7 @@ export function Input({ label, invalid, icon, trailing, className, ref, ...props
         ref={ref as never}
         aria-label={label}
         placeholderTextColor={colors.quiet}
-        className="min-h-touch min-w-0 flex-1 px-3 py-2 text-[1rem] text-strong web:outline-none"
+        className="min-h-touch min-w-0 flex-1 self-stretch px-3 py-2 text-[1rem] text-strong web:outline-none"
         style={props.maxFontSizeMultiplier ? growthLimit(props.maxFontSizeMultiplier) : undefined}
         {...props}
       />

@@ -45,7 +45,7 @@ export function LockedStep({ leftMs, afterWrongPin }: { leftMs: number; afterWro
         <Icon name="lock" size={40} color={colors.red.ink} />
       </View>
       {afterWrongPin && (
-        <Text variant="value" className="text-red-ink">
+        <Text variant="value" className="text-center text-red-ink">
           {t('redeem.wrongPin')}
         </Text>
       )}
