@@ -117,3 +117,23 @@ test('a claim whose answer is lost is paid once', async () => {
   await button(page, 'Back').click();
   await balanceOnHome(page, 20);
 });
+
+test("a member's relaunch shows the waiting reward from the saved copy, and makes only three calls", async () => {
+  await addTestQuest(server, { target: 1 });
+  const member = await server.member();
+  await server.ok(spinRoulette, { token: member.token });
+  const page = await openAs(member);
+  const waiting = button(page, /^Quests.*Claim 5 pt/);
+  await waiting.waitFor();
+  await page.waitForFunction(() => localStorage.getItem('cache')?.includes('rewardPoints'));
+
+  const calls = [];
+  page.on('request', (request) => calls.push(new URL(request.url()).pathname));
+  await page.reload({ waitUntil: 'networkidle' });
+  await waiting.waitFor();
+  expect(calls.filter((path) => path.startsWith('/api/')).sort()).toEqual([
+    '/api/me',
+    '/api/news',
+    '/api/vouchers',
+  ]);
+});

@@ -3,15 +3,26 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { haptics } from '@/lib/haptics';
 import { fetchQuests, sendClaim } from '@/src/services/quests';
-import { currentOwner, useOwner } from '@/src/state/session';
+import { currentOwner, useIsMember, useOwner } from '@/src/state/session';
 import { notify } from '@/src/state/toast';
 import { cacheKeys } from './cache/cacheKeys';
 import { queryClient } from './cache/queryClient';
 import { useKeyedAction } from './useKeyedAction';
 import { updateMe } from './useMe';
 
-export const useQuests = ({ enabled = true } = {}): UseQueryResult<OwnQuest[]> =>
-  useQuery({ queryKey: cacheKeys.quests(useOwner()), queryFn: fetchQuests, enabled });
+export const useQuests = (): UseQueryResult<OwnQuest[]> =>
+  useQuery({ queryKey: cacheKeys.quests(useOwner()), queryFn: fetchQuests });
+
+/** A member's quests as last fetched. A spin, play, scan or claim renews them; a relaunch or resume does not. */
+export const useSavedQuests = (): OwnQuest[] =>
+  useQuery({
+    queryKey: cacheKeys.quests(useOwner()),
+    queryFn: fetchQuests,
+    enabled: useIsMember(),
+    refetchOnMount: false,
+    refetchOnWindowFocus: false,
+    refetchOnReconnect: false,
+  }).data ?? [];
 
 export function useClaim(id: string): { claim: () => Promise<void>; isPending: boolean } {
   const { run, isPending } = useKeyedAction({

@@ -56,7 +56,9 @@ export async function tap(name: string | RegExp, role = 'button') {
 }
 
 export async function openTab(name: string) {
-  await userEvent.press(await screen.findByLabelText(name));
+  // On a busy machine, `userEvent`'s press lasts long enough for a tab to take it as a long press.
+  const tab = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(tab));
 }
 
 export async function signOut(whileAsked = async () => {}) {

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge/Badge';
-import { useQuests } from '@/src/hooks/useQuests';
-import { useIsMember } from '@/src/state/session';
+import { useSavedQuests } from '@/src/hooks/useQuests';
 
 /** An unclaimed reward lapses, so Home points it out. */
 export function QuestBadges({ activeCount, now }: { activeCount: number; now: number }): ReactNode {
   const { t } = useTranslation();
-  const quests = useQuests({ enabled: useIsMember() }).data ?? [];
+  const quests = useSavedQuests();
   const waiting = quests
     .filter((quest) => quest.state === 'completed' && isQuestListed(quest, now))
     .reduce((sum, quest) => sum + quest.rewardPoints, 0);
