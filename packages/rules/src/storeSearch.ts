@@ -57,7 +57,12 @@ function readingsOf(store: Searchable, romanize: Romanize): string {
 }
 
 /** Does ahead of time the work that would otherwise fall on the first keystroke. */
-export const prepareSearch = (stores: Searchable[]): void => stores.forEach(foldedText);
+export function prepareSearch(stores: Searchable[], romanize?: Romanize): void {
+  for (const store of stores) {
+    foldedText(store);
+    if (romanize) readingsOf(store, romanize);
+  }
+}
 
 /**
  * The branches, in their order, whose name, kana or area holds every typed word. Width, case,

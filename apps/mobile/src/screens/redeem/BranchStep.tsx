@@ -1,7 +1,7 @@
 import type { Store } from '@loyalty/contract/stores';
 import { distanceKm, formatKm } from '@loyalty/rules/distance';
 import { likelyBranches, type BranchClues } from '@loyalty/rules/likelyBranch';
-import { searchStores } from '@loyalty/rules/storeSearch';
+import { prepareSearch, searchStores } from '@loyalty/rules/storeSearch';
 import { vouchersIn } from '@loyalty/rules/wallet';
 import { colors } from '@loyalty/theme/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -106,7 +106,12 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   return (
     <>
       <SheetHeader title={t('redeem.whichBranch')} />
-      <SearchBox className="mx-4 mb-3 mt-1" typed={typed} onType={setTyped} />
+      <SearchBox
+        className="mx-4 mb-3 mt-1"
+        typed={typed}
+        onType={setTyped}
+        onFocus={() => prepareSearch(stores, romanize)}
+      />
       <ScrollView
         contentContainerClassName="gap-3 px-4 pb-4"
         keyboardShouldPersistTaps="handled"

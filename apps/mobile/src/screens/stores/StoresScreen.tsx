@@ -69,7 +69,7 @@ export function StoresScreen(): ReactNode {
     <FinderBar
       typed={typed}
       onType={setTyped}
-      onFocus={() => prepareSearch(stores)}
+      onFocus={() => prepareSearch(stores, romanize)}
       filter={filter}
       onFilter={setFilter}
       aside={
