@@ -14,7 +14,6 @@ export function createLog(settings: Settings, stream?: DestinationStream): Logge
         err: (error: NodeJS.ErrnoException) => ({ code: error.code, stack: error.stack }),
       },
     },
-    stream ??
-      destination({ sync: false, minLength: BUFFER_BYTES, periodicFlush: 1000 }),
+    stream ?? destination({ sync: false, minLength: BUFFER_BYTES, periodicFlush: 1000 }),
   );
 }
