@@ -9,6 +9,8 @@ const server = serverForFile();
 afterEach(() => jest.restoreAllMocks());
 
 const plainStorage = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const pushTokenOf = async (ownerId) =>
+  (await server.sql('select push_token from members where owner_id = $1', [ownerId]))[0].pushToken;
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('the token lives only in the secure store, from sign-in to sign-out', async () => {
@@ -60,13 +62,27 @@ test.each([
   ['another phone', 'another phone'],
 ])('signing out with the push token of %s on the server leaves %s', async (latest, left) => {
   const { ownerId, token } = await server.member();
-  const held = async () =>
-    (await server.sql('select * from members where owner_id = $1', [ownerId]))[0].pushToken;
   await server.sql('update members set notifications_on = true where owner_id = $1', [ownerId]);
   jest.spyOn(push, 'register').mockResolvedValue('this phone');
   await launch({ member: { id: ownerId, token } });
-  await waitFor(async () => expect(await held()).toBe('this phone'));
+  await waitFor(async () => expect(await pushTokenOf(ownerId)).toBe('this phone'));
   await server.sql('update members set push_token = $2 where owner_id = $1', [ownerId, latest]);
   await signOut();
-  expect(await held()).toBe(left);
+  expect(await pushTokenOf(ownerId)).toBe(left);
+});
+
+test("after a password change the server holds this phone's push token alone", async () => {
+  const { ownerId, token, password } = await server.member();
+  await server.sql('update members set notifications_on = true where owner_id = $1', [ownerId]);
+  jest.spyOn(push, 'register').mockResolvedValue('this phone');
+  await launch({ member: { id: ownerId, token } });
+  await waitFor(async () => expect(await pushTokenOf(ownerId)).toBe('this phone'));
+  await server.sql(`update members set push_token = 'a lost phone' where owner_id = $1`, [ownerId]);
+
+  await openTab('My Page');
+  await tap('Change password');
+  await type('Current password', password);
+  await type('New password', 'a-new-password');
+  await tap('Save');
+  await waitFor(async () => expect(await pushTokenOf(ownerId)).toBe('this phone'));
 });

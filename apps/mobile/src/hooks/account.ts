@@ -86,9 +86,18 @@ export async function saveProfile(changes: BodyOf<typeof editMe>): Promise<void>
   if (changes.birthMonth) void refetchHoldings();
 }
 
+/** A token that cannot be sent now is sent at the next launch. */
+export const sendPushToken = (): Promise<void> =>
+  push
+    .register()
+    .then((pushToken) => (pushToken ? saveProfile({ pushToken }) : undefined))
+    .catch(() => {});
+
 export async function savePassword(form: BodyOf<typeof changePassword>): Promise<void> {
   const { token, member } = await putPassword(form);
   await saveMember(member.id, token);
+  // The server has dropped the push token with the other phones' sessions.
+  if (member.notificationsOn) void sendPushToken();
 }
 
 /** The server holds one token for a member, and another phone's must stay. */

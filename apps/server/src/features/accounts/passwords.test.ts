@@ -1,5 +1,6 @@
 import {
   changePassword,
+  editMe,
   register,
   requestPasswordReset,
   resetPassword,
@@ -117,12 +118,14 @@ describe('signing in', () => {
   });
 });
 
-it('a password change needs the current one, and ends earlier tokens', async () => {
+it('a password change needs the current one, and ends earlier tokens and pushes', async () => {
   const { token, password: currentPassword } = await server.member();
   const password = 'a-new-password';
+  await server.ok(editMe, { token, body: { pushToken: 'a-lost-phone' } });
   expect(await outcome(changePassword, { currentPassword: 'wrong', password }, token)).toBe(
     'BAD_CREDENTIALS',
   );
-  await server.ok(getMe, await server.ok(changePassword, { token, body: { currentPassword, password } }));
+  const session = await server.ok(changePassword, { token, body: { currentPassword, password } });
+  expect((await server.ok(getMe, session)).member.pushToken).toBeNull();
   expect(await outcome(getMe, undefined, token)).toBe('UNAUTHORIZED');
 });

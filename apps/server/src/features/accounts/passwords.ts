@@ -22,7 +22,7 @@ export async function signIn(
   return sessionOf(context, await checkPassword(context, FAILED_SIGN_INS, account, credentials, now), now);
 }
 
-/** Ends every earlier token and code. A reset's code is used up in the same transaction. */
+/** Ends every earlier token and code, and the pushes to a phone that may be lost. A reset's code is used up in the same transaction. */
 async function replacePassword(
   context: Context,
   account: Account,
@@ -36,7 +36,11 @@ async function replacePassword(
     await lockOwner(tx, account, proof ? 'CODE_INCORRECT' : 'UNAUTHORIZED');
     if (proof && !(await consumeCode(tx, proof))) throw new Refusal('CODE_INCORRECT');
     await tx.updateTable('owners').set({ tokenEpoch }).where('id', '=', ownerId).execute();
-    await tx.updateTable('members').set({ passwordHash }).where('ownerId', '=', ownerId).execute();
+    await tx
+      .updateTable('members')
+      .set({ passwordHash, pushToken: null })
+      .where('ownerId', '=', ownerId)
+      .execute();
     await forgetCodes(context, tx, email);
     // So that a stranger's guesses cannot keep the member out.
     await forgetTries(context, tx, [FAILED_SIGN_INS], email);
