@@ -133,6 +133,21 @@ test('a relaunch paints Home before any reply, and makes three calls side by sid
   expect(calls.sort()).toEqual(['/api/me', '/api/news', '/api/vouchers']);
 });
 
+test("the app keeps saving after the phone's clock is set back", async () => {
+  const { page } = await openWith(20, '/draw');
+  await cacheHolds(page, '"pointBalance":20');
+  await page.evaluate(() => {
+    const now = Date.now;
+    Date.now = () => now() - 86_400_000;
+  });
+  await button(page, 'Play · 10 pt').click();
+  await cacheHolds(page, '"pointBalance":10');
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/');
+  await balanceOnHome(page, 10);
+});
+
 test('a failed refetch keeps the saved balance, and saves no token with its error', async () => {
   const { page } = await openWith(7);
   await cacheHolds(page, '"pointBalance":7');

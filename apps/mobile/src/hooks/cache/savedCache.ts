@@ -1,9 +1,8 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import { storage } from '@/lib/storage';
 import { currentOwner, GUEST, useSession } from '@/src/state/session';
 import { OWNED } from './cacheKeys';
+import { persister } from './persister';
 import { queryClient } from './queryClient';
 
 /** Raise it when a cached reply changes shape, and phones will start from an empty cache. */
@@ -18,7 +17,7 @@ const firstPageOnly = (data: unknown): unknown =>
 
 const saving: Parameters<typeof persistQueryClientSubscribe>[0] = {
   queryClient,
-  persister: createAsyncStoragePersister({ storage, key: 'cache', throttleTime: 250 }),
+  persister,
   buster: CACHE_FORMAT,
   dehydrateOptions: {
     // By default a failed refetch would take the last good data off the disk.
