@@ -31,7 +31,7 @@ test('stars set offline show at once, outlive a restart, and reach the server wh
   await cacheHolds(page, 'favorites');
 
   await page.context().setOffline(true);
-  await sees(page, "You're offline");
+  await sees(page, 'Offline: showing saved data');
   await star(page, FIRST).click();
   await star(page, SECOND).click();
   await chip(page, 'Favorites').click();
@@ -46,7 +46,7 @@ test('stars set offline show at once, outlive a restart, and reach the server wh
   expect(await starred()).toEqual([FIRST]);
 
   await page.context().setOffline(true);
-  await sees(page, "You're offline");
+  await sees(page, 'Offline: showing saved data');
   await page.unroute('**/api/**');
   await page.context().setOffline(false);
   await expect.poll(starred, PATIENT).toEqual([SECOND]);

@@ -93,7 +93,7 @@ test('saved news is read offline, and after a restart with no server', async () 
   await page.waitForFunction(() => localStorage.getItem('cache')?.includes('Read on the train'));
 
   await page.context().setOffline(true);
-  await sees(page, "You're offline");
+  await sees(page, 'Offline: showing saved data');
   await card.waitFor();
 
   await page.route('**/api/**', (route) => route.abort());

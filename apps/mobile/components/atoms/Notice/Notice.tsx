@@ -9,14 +9,15 @@ interface Props {
   message: string;
   icon?: IconName;
   tone?: Tone;
+  /** From edge to edge of the screen. */
+  isWide?: boolean;
   onPress?: () => void;
 }
 
-const FRAME = 'flex-row items-center gap-2.5 rounded-button px-3 py-2.5';
-
 /** A tinted banner of one message. */
-export function Notice({ message, icon = 'info', tone = 'blue', onPress }: Props): ReactNode {
+export function Notice({ message, icon = 'info', tone = 'blue', isWide, onPress }: Props): ReactNode {
   const { fill, ink } = colors[tone];
+  const frame = `flex-row items-center gap-2.5 py-2.5 ${isWide ? 'px-4' : 'rounded-button px-3'}`;
   const content = (
     <>
       <Icon name={icon} size={18} color={ink} />
@@ -27,11 +28,11 @@ export function Notice({ message, icon = 'info', tone = 'blue', onPress }: Props
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} className={FRAME} style={{ backgroundColor: fill }}>
+    <Touchable onPress={onPress} className={frame} style={{ backgroundColor: fill }}>
       {content}
     </Touchable>
   ) : (
-    <View role="status" className={FRAME} style={{ backgroundColor: fill }}>
+    <View role="status" className={frame} style={{ backgroundColor: fill }}>
       {content}
     </View>
   );

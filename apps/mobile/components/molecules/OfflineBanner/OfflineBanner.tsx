@@ -4,5 +4,5 @@ import { Notice } from '@/components/atoms/Notice/Notice';
 
 export function OfflineBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
-  return <Notice tone="amber" icon="wifi-off" message={message ?? t('common.offline')} />;
+  return <Notice isWide tone="amber" icon="wifi-off" message={message ?? t('common.offline')} />;
 }

@@ -6,8 +6,10 @@ import { BarText } from '@/components/ui/Text/Text';
 import { isWeb } from '@/lib/env';
 
 interface Props {
-  /** Stays above the content, such as the offline banner or a row of chips. */
+  /** Stays above the content, such as a row of chips. */
   header?: ReactNode;
+  /** A banner that comes and goes with the network. It lies below the content, so that nothing moves. */
+  banner?: ReactNode;
   /** Stays below the content: the screen's main action. */
   footer?: ReactNode;
   /** False when the child scrolls by itself, as a FlashList does. The gutter is then the child's. */
@@ -18,7 +20,7 @@ interface Props {
 }
 
 export function ScreenFrame(props: Props): ReactNode {
-  const { header, footer, scroll = true, refreshing = false, onRefresh, children } = props;
+  const { header, banner, footer, scroll = true, refreshing = false, onRefresh, children } = props;
   const { bottom } = useSafeAreaInsets();
   const pull =
     onRefresh && !isWeb ? (
@@ -44,6 +46,7 @@ export function ScreenFrame(props: Props): ReactNode {
       ) : (
         <View className="flex-1">{children}</View>
       )}
+      <BarText>{banner}</BarText>
       {footer && (
         <View
           className="gap-2 border-t border-border bg-surface px-4 pt-3"

@@ -7,7 +7,7 @@ export const account = {
   next: { en: 'Next', ja: '次へ' },
   finish: { en: 'Finish registering', ja: '登録を完了する' },
   step: { en: 'Step {{step}} of {{steps}}', ja: 'ステップ {{step}} / {{steps}}' },
-  connect: { en: 'Connect to continue', ja: '通信できる場所でお試しください' },
+  connect: { en: 'Connect to continue', ja: '通信が必要です' },
   tooManyTries: {
     en: 'Too many tries. Try again in {{minutes}} min.',
     ja: '操作が続いたため、{{minutes}}分後にお試しください',

@@ -20,7 +20,7 @@ export const common = {
   loadFailed: { en: "Couldn't load this", ja: '読み込めませんでした' },
   loadOffline: { en: 'Connect to load this', ja: '通信できる場所で表示してください' },
   offline: {
-    en: "You're offline. Showing what was saved.",
+    en: 'Offline: showing saved data',
     ja: 'オフラインです。保存済みの内容を表示中',
   },
 

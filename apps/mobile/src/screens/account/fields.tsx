@@ -4,7 +4,6 @@ import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/atoms/IconButton/IconButton';
 import { Field } from '@/components/molecules/Field/Field';
-import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Button } from '@/components/ui/Button/Button';
 import type { StringKey } from '@/lib/i18n/i18n';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
@@ -103,9 +102,6 @@ export function SubmitButton(props: { label: string; busy: boolean; onPress: () 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
-    <>
-      {!isOnline && <OfflineBanner message={t('account.connect')} />}
-      <Button large disabled={!isOnline} {...props} />
-    </>
+    <Button large {...props} disabled={!isOnline} label={isOnline ? props.label : t('account.connect')} />
   );
 }

@@ -75,10 +75,9 @@ export function DrawScreen(): ReactNode {
   return (
     <ScreenFrame
       {...refresh}
-      header={!isOnline && <OfflineBanner message={t('draw.connect')} />}
+      banner={isOnline ? table.data && <StalePointsNotice /> : <OfflineBanner message={t('draw.connect')} />}
       footer={footer}
     >
-      {table.data && <StalePointsNotice />}
       <Loaded
         query={table}
         skeleton={

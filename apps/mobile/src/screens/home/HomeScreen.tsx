@@ -39,9 +39,16 @@ export function HomeScreen(): ReactNode {
   const balance = me?.pointBalance ?? (isOnline || isMember ? undefined : 0);
 
   return (
-    <ScreenFrame {...refresh}>
-      {!isOnline && hasSpun && <OfflineBanner />}
-      <StalePointsNotice />
+    <ScreenFrame
+      {...refresh}
+      banner={
+        isOnline ? (
+          <StalePointsNotice />
+        ) : (
+          <OfflineBanner message={hasSpun ? undefined : t('roulette.connect')} />
+        )
+      }
+    >
       <PointsCard balance={balance} member={isMember ? me?.member : null} hasSpun={hasSpun} />
       <Card
         icon="sun"

@@ -26,7 +26,7 @@ export function MyPageScreen(): ReactNode {
   const member = me.data?.member;
   return (
     // Signing in or out starts the page from its top.
-    <ScreenFrame key={String(isMember)} {...refresh} header={!isOnline && member && <OfflineBanner />}>
+    <ScreenFrame key={String(isMember)} {...refresh} banner={!isOnline && member && <OfflineBanner />}>
       {isMember ? (
         <Loaded query={me} skeleton={<SkeletonRows count={3} />}>
           {() => member && <MemberCard member={member} onEdit={() => navigation.navigate('EditProfile')} />}

@@ -40,7 +40,7 @@ export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactNod
   const isOnline = useIsOnline();
   const query = useNewsItem(route.params.id);
   return (
-    <ScreenFrame header={!isOnline && query.data && <OfflineBanner />}>
+    <ScreenFrame banner={!isOnline && query.data && <OfflineBanner />}>
       <Loaded query={query}>
         {(item) =>
           item ? (

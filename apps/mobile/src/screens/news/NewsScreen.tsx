@@ -52,7 +52,7 @@ export function NewsScreen(): ReactNode {
   const { query, loadMore } = useNews();
 
   return (
-    <ScreenFrame scroll={false} header={!isOnline && query.data && <OfflineBanner />}>
+    <ScreenFrame scroll={false} banner={!isOnline && query.data && <OfflineBanner />}>
       <FlashList
         {...refresh}
         data={query.data}

@@ -55,7 +55,7 @@ export function PointHistoryScreen(): ReactNode {
   const { query, loadMore } = useLedger();
   const entries = query.data ?? [];
   return (
-    <ScreenFrame scroll={false} header={!isOnline && query.data && <OfflineBanner />}>
+    <ScreenFrame scroll={false} banner={!isOnline && query.data && <OfflineBanner />}>
       <FlashList
         {...refresh}
         data={entries}

@@ -10,5 +10,7 @@ export function StalePointsNotice(): ReactNode {
   const { isError, fetchStatus } = useMe();
   const { onRefresh } = useRefresh();
   if (!isError || fetchStatus !== 'idle') return null;
-  return <Notice tone="amber" icon="alert-circle" message={t('points.notUpdated')} onPress={onRefresh} />;
+  return (
+    <Notice isWide tone="amber" icon="alert-circle" message={t('points.notUpdated')} onPress={onRefresh} />
+  );
 }

@@ -42,7 +42,7 @@ export function QuestsScreen(): ReactNode {
   return (
     <ScreenFrame
       {...refresh}
-      header={!isOnline && <OfflineBanner message={t('quests.connect')} />}
+      banner={!isOnline && <OfflineBanner message={t('quests.connect')} />}
       footer={!isMember && <RegisterPrompt reason="quests" />}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-3 overflow-hidden rounded-dialog p-4">

@@ -47,7 +47,7 @@ function MembersRank(): ReactNode {
   return (
     <ScreenFrame
       scroll={false}
-      header={!isOnline && <OfflineBanner message={t('rank.connect')} />}
+      banner={!isOnline && <OfflineBanner message={t('rank.connect')} />}
       footer={
         <Button
           large

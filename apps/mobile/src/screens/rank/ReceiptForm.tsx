@@ -58,7 +58,7 @@ export function ReceiptForm({ onAdded }: { onAdded: (outcome: ScanOutcome) => vo
   }
 
   return (
-    <ScreenFrame header={!isOnline && <OfflineBanner message={t('rank.connect')} />}>
+    <ScreenFrame banner={!isOnline && <OfflineBanner message={t('rank.connect')} />}>
       {!camera && <ReceiptGuide />}
       {camera && isScanning && <Viewfinder camera={camera} onCode={(code) => void submit(code)} />}
       {camera && !isScanning && (

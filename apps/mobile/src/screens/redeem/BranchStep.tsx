@@ -1,7 +1,6 @@
 import type { Store } from '@loyalty/contract/stores';
 import { distanceKm, formatKm } from '@loyalty/rules/distance';
 import { likelyBranches, type BranchClues } from '@loyalty/rules/likelyBranch';
-import { prepareSearch, searchStores } from '@loyalty/rules/storeSearch';
 import { vouchersIn } from '@loyalty/rules/wallet';
 import { colors } from '@loyalty/theme/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -19,7 +18,7 @@ import { Touchable } from '@/components/ui/Touchable/Touchable';
 import { useFavorites } from '@/src/hooks/useFavorites';
 import { useNow } from '@/src/hooks/useNow';
 import { locate, usePosition } from '@/src/hooks/usePosition';
-import { useRomanize } from '@/src/hooks/useRomanize';
+import { useStoreSearch } from '@/src/hooks/useStoreSearch';
 import { useStores } from '@/src/hooks/useStores';
 import { useVouchers } from '@/src/hooks/useVouchers';
 import { SheetHeader } from './Sheet';
@@ -76,7 +75,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   const { favorites } = useFavorites();
   const { position, obstacle } = usePosition();
   const clues = { favorites, position, lastUsedId: lastUsed?.usedStoreId ?? null };
-  const romanize = useRomanize();
+  const { search, prepare } = useStoreSearch();
   const [typed, setTyped] = useState('');
   const [pickedId, setPickedId] = useState(initial?.id);
 
@@ -89,7 +88,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
   }, [hasUnready, refetch]);
 
   const likely = likelyBranches(stores, clues);
-  const matches = searchStores([...new Set([...likely, ...stores])], typed, romanize);
+  const matches = search([...new Set([...likely, ...stores])], typed);
   const wantedId = pickedId ?? likely.find((store) => store.acceptsVouchers)?.id;
   // What is handed over must be in sight, so a choice that the search hides does not count.
   const chosen = matches.find(
@@ -110,7 +109,7 @@ export function BranchStep({ initial, onHandOver }: Props): ReactNode {
         className="mx-4 mb-3 mt-1"
         typed={typed}
         onType={setTyped}
-        onFocus={() => prepareSearch(stores, romanize)}
+        onFocus={() => void prepare(stores)}
       />
       <ScrollView
         contentContainerClassName="gap-3 px-4 pb-4"

@@ -7,12 +7,14 @@ import { Card } from '@/components/atoms/Card/Card';
 import { Confetti } from '@/components/atoms/Confetti/Confetti';
 import { Pop } from '@/components/atoms/Pop/Pop';
 import { Waves } from '@/components/atoms/Waves/Waves';
+import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { WeekStamps } from '@/components/organisms/WeekStamps/WeekStamps';
 import { Wheel } from '@/components/organisms/Wheel/Wheel';
 import { ScreenFrame } from '@/components/templates/ScreenFrame/ScreenFrame';
 import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
 import { useTextScale } from '@/lib/textScale';
+import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { BalanceCard } from './BalanceCard';
 import { SpinButton } from './SpinButton';
 import { useWheelShow } from './useWheelShow';
@@ -23,19 +25,15 @@ export function RouletteScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   const { week, balance, won, motion, isTurning, celebrates, start } = useWheelShow();
   const textScale = useTextScale();
+  const isOnline = useIsOnline();
+  const isUsed = week.todaysSpin !== undefined;
   const gained = celebrates && won ? won.points : 0;
   const size = Math.max(200, Math.min(width - 64, height - 390, 340));
 
   return (
     <ScreenFrame
-      footer={
-        <SpinButton
-          label={t('roulette.spin')}
-          isUsed={week.todaysSpin !== undefined}
-          busy={isTurning}
-          onPress={start}
-        />
-      }
+      banner={!isOnline && !isUsed && <OfflineBanner message={t('roulette.connect')} />}
+      footer={<SpinButton label={t('roulette.spin')} isUsed={isUsed} busy={isTurning} onPress={start} />}
     >
       <View className="items-center gap-2 overflow-hidden rounded-dialog px-2 pb-4 pt-3">
         <Waves />

@@ -1,7 +1,6 @@
 import { nextJstMidnight } from '@loyalty/rules/jst';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflineBanner } from '@/components/molecules/OfflineBanner/OfflineBanner';
 import { Button } from '@/components/ui/Button/Button';
 import { Text } from '@/components/ui/Text/Text';
 import { countdown } from '@/lib/format';
@@ -32,7 +31,6 @@ export function SpinButton({ label, isUsed, busy, onPress }: Props): ReactNode {
   const isOnline = useIsOnline();
   return (
     <>
-      {!isOnline && !isUsed && <OfflineBanner message={t('roulette.connect')} />}
       <Button
         large
         icon={isUsed ? 'moon' : 'rotate-cw'}

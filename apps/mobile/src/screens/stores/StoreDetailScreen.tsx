@@ -24,8 +24,11 @@ export function StoreDetailScreen({ route }: ScreenProps<'StoreDetail'>): ReactN
 
   if (data && store) {
     return (
-      <ScreenFrame {...refresh} footer={<ReserveButton store={store} />}>
-        {!isOnline && <OfflineBanner />}
+      <ScreenFrame
+        {...refresh}
+        banner={!isOnline && <OfflineBanner />}
+        footer={<ReserveButton store={store} />}
+      >
         <StoreSummary store={store} holidays={data.holidays} now={now} />
         {store.note && <Notice message={store.note} />}
         <HoursCards store={store} holidays={data.holidays} now={now} />

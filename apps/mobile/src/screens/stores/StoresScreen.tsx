@@ -1,7 +1,6 @@
 import type { Store } from '@loyalty/contract/stores';
 import { nearestFirst } from '@loyalty/rules/distance';
 import { formatNumber } from '@loyalty/rules/format';
-import { prepareSearch, searchStores } from '@loyalty/rules/storeSearch';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +16,7 @@ import { useFavorites } from '@/src/hooks/useFavorites';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useNow } from '@/src/hooks/useNow';
 import { locate, usePosition } from '@/src/hooks/usePosition';
-import { useRomanize } from '@/src/hooks/useRomanize';
+import { useStoreSearch } from '@/src/hooks/useStoreSearch';
 import { useStores, type Directory } from '@/src/hooks/useStores';
 import { FinderBar } from './FinderBar';
 import { statusWords } from './hoursWords';
@@ -44,11 +43,11 @@ export function StoresScreen(): ReactNode {
   const [filter, setFilter] = useState<StoreFilter>('all');
   const [wantsMap, setWantsMap] = useState(false);
 
-  const romanize = useRomanize();
+  const { search, prepare } = useStoreSearch();
   const searched = useDeferredValue(typed);
   const { stores, holidays } = query.data ?? NOTHING_YET;
   const sorted = nearestFirst(stores, position);
-  const found = filterStores(searchStores(sorted, searched, romanize), filter, { favorites, holidays, now });
+  const found = filterStores(search(sorted, searched), filter, { favorites, holidays, now });
 
   function open({ id }: Store): void {
     Keyboard.dismiss();
@@ -69,7 +68,7 @@ export function StoresScreen(): ReactNode {
     <FinderBar
       typed={typed}
       onType={setTyped}
-      onFocus={() => prepareSearch(stores, romanize)}
+      onFocus={() => void prepare(stores)}
       filter={filter}
       onFilter={setFilter}
       aside={
@@ -87,7 +86,6 @@ export function StoresScreen(): ReactNode {
 
   const header = (
     <View className="gap-2 pb-2">
-      {!isOnline && query.data && <OfflineBanner />}
       {obstacle && <LocationBanner isBlocked={obstacle === 'blocked'} />}
       {found.length > 0 && (
         <View className="flex-row flex-wrap justify-between gap-x-3 px-1 pt-1">
@@ -122,7 +120,7 @@ export function StoresScreen(): ReactNode {
   );
 
   return (
-    <ScreenFrame scroll={false} header={bar}>
+    <ScreenFrame scroll={false} header={bar} banner={!isOnline && query.data && <OfflineBanner />}>
       {wantsMap && found.length > 0 ? (
         <PinMap
           places={found}

@@ -57,7 +57,6 @@ function VoucherDetail({ id }: { id: string }): ReactNode {
       <>
         {!isOpen && kind === 'unsure' && <Notice icon="clock" message={t('redeem.unsure')} />}
         {!isOpen && kind === 'stillUsable' && <Notice message={t('redeem.notUsed')} />}
-        {!isOnline && <OfflineBanner message={t('vouchers.connect')} />}
         <Button large label={t('vouchers.use')} disabled={!isOnline} onPress={open} />
       </>
     ),
@@ -66,7 +65,10 @@ function VoucherDetail({ id }: { id: string }): ReactNode {
   };
 
   return (
-    <ScreenFrame footer={state && footer[state]}>
+    <ScreenFrame
+      banner={!isOnline && state === 'usable' && <OfflineBanner message={t('vouchers.connect')} />}
+      footer={state && footer[state]}
+    >
       <Loaded query={query}>{(loaded) => <VoucherFacts voucher={loaded} now={now} />}</Loaded>
       {voucher && showsModal && <RedeemModal voucher={voucher} redemption={redemption} onClose={close} />}
     </ScreenFrame>

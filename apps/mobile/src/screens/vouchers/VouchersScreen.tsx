@@ -47,19 +47,16 @@ export function VouchersScreen(): ReactNode {
   }, [needsMore, loadMore]);
 
   const header = (
-    <>
-      {!isOnline && query.data && <OfflineBanner />}
-      <View role="radiogroup" aria-label={t('common.tabVouchers')} className="flex-row flex-wrap gap-x-2">
-        {VOUCHER_STATES.map((state) => (
-          <Chip
-            key={state}
-            label={t(`vouchers.${state}`)}
-            selected={state === group}
-            onPress={() => setGroup(state)}
-          />
-        ))}
-      </View>
-    </>
+    <View role="radiogroup" aria-label={t('common.tabVouchers')} className="flex-row flex-wrap gap-x-2">
+      {VOUCHER_STATES.map((state) => (
+        <Chip
+          key={state}
+          label={t(`vouchers.${state}`)}
+          selected={state === group}
+          onPress={() => setGroup(state)}
+        />
+      ))}
+    </View>
   );
 
   const empty = (
@@ -87,7 +84,7 @@ export function VouchersScreen(): ReactNode {
   );
 
   return (
-    <ScreenFrame scroll={false} header={header}>
+    <ScreenFrame scroll={false} header={header} banner={!isOnline && query.data && <OfflineBanner />}>
       <FlashList
         key={group}
         {...refresh}
