@@ -1,3 +1,4 @@
+import { listStores } from '@loyalty/contract/stores';
 import { expect, test } from 'vitest';
 import { addChain } from '../apps/server/test/chain';
 import { balanceOnHome, openTab } from './support/app';
@@ -79,4 +80,28 @@ test('3,000 branches are saved apart from the cache that Home paints from', asyn
   await balanceOnHome(page, 7);
   await openTab(page, 'Stores');
   await sees(page, '3,000 branches');
+});
+
+test('scrolling shows each branch once and in order, and a reused row stars its own branch', async () => {
+  const { page, starred } = await openStores();
+  const names = (await server.ok(listStores)).items.slice(0, 100).map(({ name }) => name);
+  const seen = new Set<string>();
+  await page.mouse.move(200, 500);
+  await expect
+    .poll(
+      async () => {
+        const lines = await listed(page);
+        expect(new Set(lines).size).toBe(lines.length);
+        for (const line of lines) if (line.endsWith('号店')) seen.add(line);
+        await page.mouse.wheel(0, 400);
+        return seen.size;
+      },
+      { timeout: 40_000, interval: 100 },
+    )
+    .toBeGreaterThanOrEqual(names.length);
+  expect([...seen].slice(0, names.length)).toEqual(names);
+
+  const name = (await listed(page)).filter((line) => line.endsWith('号店')).at(-1);
+  await star(page, name).click();
+  await expect.poll(starred, PATIENT).toEqual([name]);
 });

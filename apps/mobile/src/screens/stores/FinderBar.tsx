@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/atoms/Chip/Chip';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
-import type { StoreFilter } from './listRows';
+import type { StoreFilter } from './listItems';
 
 interface Props {
   typed: string;

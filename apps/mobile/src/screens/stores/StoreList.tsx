@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { isWeb } from '@/lib/env';
 import { useFormat } from '@/lib/format';
 import { useRefresh } from '@/src/hooks/useRefresh';
-import { plainRows, rowsByRegion, type ListedRow } from './listRows';
+import { plainItems, itemsByRegion, type ListItem } from './listItems';
 import { regionName } from './regionName';
 import { StoreRow } from './StoreRow';
 
@@ -25,35 +25,40 @@ interface Props {
   onOpen: (store: Store) => void;
 }
 
-const keyOf = (row: ListedRow): string => (row.kind === 'store' ? row.store.id : row.prefecture);
-const kindOf = (row: ListedRow): string => row.kind;
+const keyOf = (item: ListItem): string => item.key;
+const kindOf = (item: ListItem): string => item.kind;
 
 export function StoreList(props: Props): ReactNode {
   const { stores, holidays, now, position, favorites, question, header, empty, onOpen } = props;
   const { language } = useFormat();
   const refresh = useRefresh();
-  const list = useRef<FlashListRef<ListedRow>>(null);
+  const list = useRef<FlashListRef<ListItem>>(null);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [question]);
 
-  const renderRow = ({ item, index }: { item: ListedRow; index: number }): ReactElement =>
+  const renderItem = ({ item, index }: { item: ListItem; index: number }): ReactElement =>
     item.kind === 'region' ? (
       <Text role="heading" variant="label" className={`px-1 pb-2 font-bold ${index > 0 ? 'pt-5' : ''}`}>
         {regionName(item.prefecture, language)}
       </Text>
     ) : (
-      <ListCell index={item.index} count={item.count}>
-        <StoreRow
-          store={item.store}
-          holidays={holidays}
-          now={now}
-          position={position}
-          isFavorite={favorites.has(item.store.id)}
-          onOpen={onOpen}
-        />
-      </ListCell>
+      <>
+        {item.stores.map((store, row) => (
+          // Keyed by place, so that a recycled block keeps its views.
+          <ListCell key={row} index={item.start + row} count={item.count}>
+            <StoreRow
+              store={store}
+              holidays={holidays}
+              now={now}
+              position={position}
+              isFavorite={favorites.has(store.id)}
+              onOpen={onOpen}
+            />
+          </ListCell>
+        ))}
+      </>
     );
 
   return (
@@ -61,10 +66,12 @@ export function StoreList(props: Props): ReactNode {
       {...refresh}
       ref={list}
       testID="store-list"
-      data={position ? plainRows(stores) : rowsByRegion(stores)}
+      data={position ? plainItems(stores) : itemsByRegion(stores)}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      renderItem={renderRow}
+      renderItem={renderItem}
+      // A block takes longer to draw than a row, so it starts further ahead.
+      drawDistance={500}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
       keyboardShouldPersistTaps="handled"

@@ -20,7 +20,7 @@ import { useStoreSearch } from '@/src/hooks/useStoreSearch';
 import { useStores, type Directory } from '@/src/hooks/useStores';
 import { FinderBar } from './FinderBar';
 import { statusWords } from './hoursWords';
-import { filterStores, type StoreFilter } from './listRows';
+import { filterStores, type StoreFilter } from './listItems';
 import { LocationBanner } from './LocationBanner';
 import { StoreList } from './StoreList';
 
