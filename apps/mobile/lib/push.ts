@@ -1,4 +1,4 @@
-export interface PushMessage {
+interface PushMessage {
   title: string;
   body: string;
 }

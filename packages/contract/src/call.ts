@@ -5,7 +5,7 @@ import type { RefusalCode } from './refusals';
  * Who may make a call. `owner` is a guest or a member; `staff` is head office or a branch sign-in,
  * which sees only its own branch; `till` is a till key.
  */
-export type Access = 'public' | 'owner' | 'member' | 'office' | 'staff' | 'till';
+type Access = 'public' | 'owner' | 'member' | 'office' | 'staff' | 'till';
 
 export interface Call {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

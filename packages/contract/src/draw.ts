@@ -11,14 +11,14 @@ export const drawPrize = z.object({
   percent: z.number().describe('The chance that one play wins this prize'),
 });
 
-export const drawTable = z.object({
+const drawTable = z.object({
   cost: z.number(),
   paused: z.boolean(),
   tiers: z.array(z.object({ tier: z.number(), percent: z.number(), prizes: z.array(drawPrize) })),
 });
 export type DrawTable = z.output<typeof drawTable>;
 
-export const drawOutcome = z.object({ tier: z.number(), voucher, pointBalance: z.number() });
+const drawOutcome = z.object({ tier: z.number(), voucher, pointBalance: z.number() });
 export type DrawOutcome = z.output<typeof drawOutcome>;
 
 export const getDraw = defineCall({

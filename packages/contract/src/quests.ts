@@ -14,13 +14,13 @@ export const quest = z.object({
 });
 export type Quest = z.output<typeof quest>;
 
-export const ownQuest = quest.extend({
+const ownQuest = quest.extend({
   progress: z.number().describe('Never above the target'),
   state: z.enum(['active', 'completed', 'claimed']),
 });
 export type OwnQuest = z.output<typeof ownQuest>;
 
-export const claimOutcome = z.object({ rewardPoints: z.number(), pointBalance: z.number() });
+const claimOutcome = z.object({ rewardPoints: z.number(), pointBalance: z.number() });
 export type ClaimOutcome = z.output<typeof claimOutcome>;
 
 export const listQuests = defineCall({

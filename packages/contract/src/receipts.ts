@@ -5,10 +5,10 @@ import { cursorQuery, digits, pageOf, timestamp } from './fields';
 
 export const receiptCode = digits(RECEIPT_CODE_DIGITS).describe('Text, never a number');
 
-export const scanOutcome = z.object({ skewers: z.number(), skewerTotal: z.number(), rankStage: z.number() });
+const scanOutcome = z.object({ skewers: z.number(), skewerTotal: z.number(), rankStage: z.number() });
 export type ScanOutcome = z.output<typeof scanOutcome>;
 
-export const receiptEntry = z.object({
+const receiptEntry = z.object({
   id: z.string(),
   memberId: z.string(),
   receiptCode: z.string(),

@@ -6,7 +6,7 @@ import { NEWS_IMAGE_TYPE, newsCategory, newsItem, uploadedImageId } from '../new
 export const MAX_IMAGE_MB = 15;
 export const MAX_IMAGE_MEGAPIXELS = 50;
 
-export const officeNewsItem = newsItem.extend({ withdrawn: z.boolean() });
+const officeNewsItem = newsItem.extend({ withdrawn: z.boolean() });
 export type OfficeNewsItem = z.output<typeof officeNewsItem>;
 
 const listedNewsItem = officeNewsItem.extend({ state: z.enum(['scheduled', 'published', 'withdrawn']) });

@@ -1,6 +1,6 @@
 import { formatWeekday, type Language } from '../format';
 
-export type HoursCause = keyof typeof EXPLANATIONS;
+type HoursCause = keyof typeof EXPLANATIONS;
 
 /** Why hours were refused. `quote` is the part of the text at fault. */
 export interface HoursProblem {

@@ -11,7 +11,7 @@ export interface HoursRange {
   lastOrder: string | null;
 }
 
-export interface WeekdayRange extends HoursRange {
+interface WeekdayRange extends HoursRange {
   /** 0 is Sunday. */
   weekday: number;
 }

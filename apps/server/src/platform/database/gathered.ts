@@ -5,7 +5,7 @@ type Runner = Pick<Database, 'run'>;
 type Request = { ownerId: string; values: unknown[] };
 
 /** A statement about one owner, which runs once for all the owners that ask together. */
-export interface Gathered<Row> {
+interface Gathered<Row> {
   (database: Runner, ownerId: string, ...values: unknown[]): Promise<Row | undefined>;
   statement: Statement;
 }
