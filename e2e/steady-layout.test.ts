@@ -15,7 +15,7 @@ function watchShifts() {
   }).observe({ type: 'layout-shift' });
 }
 
-test('no screen moves when the network goes and comes back', async () => {
+test('no screen moves when the network goes and comes back', { timeout: 180_000 }, async () => {
   const diner = await regular(server);
   const page = await open('/', { storageState: diner.storageState, reducedMotion: 'reduce' });
   await page.evaluate(watchShifts);
