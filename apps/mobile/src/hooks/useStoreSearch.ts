@@ -1,6 +1,8 @@
 import type { Store } from '@loyalty/contract/stores';
+import { batchesOf } from '@loyalty/rules/batches';
 import { prepareSearch, searchStores, type Romanize } from '@loyalty/rules/storeSearch';
 import { useEffect, useState } from 'react';
+import { wait } from '@/lib/wait';
 
 const STORES_PER_SLICE = 50;
 
@@ -30,9 +32,9 @@ export function useStoreSearch(): StoreSearch {
   return {
     search: (stores, typed) => searchStores(stores, typed, romanize),
     async prepare(stores: Store[]): Promise<void> {
-      for (let start = 0; start < stores.length; start += STORES_PER_SLICE) {
-        prepareSearch(stores.slice(start, start + STORES_PER_SLICE), romanize);
-        await new Promise((resume) => setTimeout(resume));
+      for (const slice of batchesOf(stores, STORES_PER_SLICE)) {
+        prepareSearch(slice, romanize);
+        await wait(0);
       }
     },
   };

@@ -1,5 +1,6 @@
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { storage } from '@/lib/storage';
+import { wait } from '@/lib/wait';
 
 const KEY = 'cache';
 const PAUSE_MS = 250;
@@ -18,7 +19,7 @@ export const persister: Persister = {
       unsaved = null;
       // The next change tries again, and the server holds all of it.
       await storage.setItem(KEY, text).catch(() => {});
-      await new Promise((resume) => setTimeout(resume, PAUSE_MS));
+      await wait(PAUSE_MS);
     }
     isSaving = false;
   },

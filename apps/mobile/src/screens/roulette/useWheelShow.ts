@@ -7,6 +7,7 @@ import type { WheelMotion } from '@/components/organisms/Wheel/Wheel';
 import { announce } from '@/lib/announce';
 import { haptics } from '@/lib/haptics';
 import { wantsShow } from '@/lib/motion';
+import { wait } from '@/lib/wait';
 import { useMe } from '@/src/hooks/useMe';
 import { useSpin, useSpinWeek } from '@/src/hooks/useRoulette';
 
@@ -49,7 +50,7 @@ export function useWheelShow(): WheelShow {
     // With no result it stops on the line between two segments, so that it seems to award nothing.
     const slowing = result ? slowDown(from, rotationFor(result.segment, spot)) : slowDown(from, 0, 0);
     move({ ...slowing, isSlowing: true });
-    await new Promise((resolve) => setTimeout(resolve, slowing.durationMs));
+    await wait(slowing.durationMs);
     return result;
   }
 

@@ -1,4 +1,5 @@
 import type { Store } from '@loyalty/contract/stores';
+import { batchesOf } from '@loyalty/rules/batches';
 import type { Holidays } from '@loyalty/rules/hours/schedule';
 import { isOpenAt } from '@loyalty/rules/hours/status';
 
@@ -22,9 +23,8 @@ export function filterStores(
 }
 
 export const plainItems = (stores: Store[], region = ''): ListItem[] =>
-  Array.from({ length: Math.ceil(stores.length / ROWS_PER_BLOCK) }, (_, index) => {
+  [...batchesOf(stores, ROWS_PER_BLOCK)].map((block, index) => {
     const start = index * ROWS_PER_BLOCK;
-    const block = stores.slice(start, start + ROWS_PER_BLOCK);
     return { kind: 'block', key: `${region} ${start}`, stores: block, start, count: stores.length };
   });
 

@@ -7,12 +7,13 @@ import {
   understandStore,
 } from '@loyalty/contract/office/store-input';
 import type { PreviewRow } from '@loyalty/contract/office/stores';
+import { batchesOf } from '@loyalty/rules/batches';
 import { prefectureOfAddress } from '@loyalty/rules/prefectures';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/schema';
 import type { Wording } from '../../platform/sheets/errors';
 import { missingColumn, type Sheet, type SheetRow } from '../../platform/sheets/read';
-import { batchesOf, forEachInSlices } from '../../platform/sheets/slices';
+import { forEachInSlices } from '../../platform/sheets/slices';
 import { changesBetween, type FieldChange, RECORD_COLUMNS, recordOf, type StoreRecord } from './records';
 import { NEEDED_FIELDS, readCell, STORE_COLUMNS, STORE_FIELDS } from './sheet-columns';
 

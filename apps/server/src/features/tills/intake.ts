@@ -1,10 +1,11 @@
 import type { TillReceipt } from '@loyalty/contract/office/tills';
+import { batchesOf } from '@loyalty/rules/batches';
 import { businessDay, DAY_MS, MINUTE_MS, toIso, toMs } from '@loyalty/rules/jst';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Db, Schema } from '../../platform/database/schema';
 import type { Wording } from '../../platform/sheets/errors';
-import { batchesOf, forEachInSlices } from '../../platform/sheets/slices';
+import { forEachInSlices } from '../../platform/sheets/slices';
 import { withoutLeadingZeros } from '../stores/import-plan';
 
 /** `place` is the row of a sheet, or the index in a till's batch. */

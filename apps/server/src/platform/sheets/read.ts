@@ -1,8 +1,9 @@
 import { MAX_SHEET_ROWS, type SheetError } from '@loyalty/contract/sheets';
+import { batchesOf } from '@loyalty/rules/batches';
 import { type CellRow, type CellRows, FAULTS, MAX_ROWS_BEFORE_DATA, readCells } from './cells';
 import { unguarded } from './csv';
 import { rowError, sheetRefusal, type Wording } from './errors';
-import { batchesOf, forEachInSlices } from './slices';
+import { forEachInSlices } from './slices';
 
 /** A column answers to its own name and to these headings. The first is its Japanese one. */
 export type Columns<Name extends string> = Record<Name, { headings: readonly string[]; required?: true }>;
